@@ -1,0 +1,10 @@
+package: partnergen
+output: ../internal/partner/partnergen/partner.gen.go
+generate:
+  models: true
+  client: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IBAN, BIC, CVV, PIN, ATM]

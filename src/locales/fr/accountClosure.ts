@@ -1,0 +1,3 @@
+import type { accountClosure as english } from '../en/accountClosure';
+
+export const accountClosure: typeof english = {};

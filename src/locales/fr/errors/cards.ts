@@ -1,0 +1,3 @@
+import type { cardsErrors as english } from '../../en/errors/cards';
+
+export const cardsErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { identityErrors as english } from '../../en/errors/identity';
+
+export const identityErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { plansErrors as english } from '../../en/errors/plans';
+
+export const plansErrors: typeof english = {};

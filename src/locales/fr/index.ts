@@ -1,0 +1,46 @@
+import type { en } from '../en';
+import { accountClosure } from './accountClosure';
+import { activity } from './activity';
+import { budget } from './budget';
+import { cards } from './cards';
+import { common } from './common';
+import { errors } from './errors';
+import { home } from './home';
+import { invite } from './invite';
+import { lock } from './lock';
+import { navigation } from './navigation';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { plan } from './plan';
+import { profile } from './profile';
+import { recovery } from './recovery';
+import { security } from './security';
+import { settings } from './settings';
+import { statements } from './statements';
+import { topUp } from './topUp';
+import { transaction } from './transaction';
+import { transfers } from './transfers';
+
+export const fr: typeof en = {
+  accountClosure,
+  activity,
+  budget,
+  cards,
+  common,
+  errors,
+  home,
+  invite,
+  lock,
+  navigation,
+  notifications,
+  onboarding,
+  plan,
+  profile,
+  recovery,
+  security,
+  settings,
+  statements,
+  topUp,
+  transaction,
+  transfers,
+};

@@ -1,0 +1,3 @@
+import type { topUp as english } from '../en/topUp';
+
+export const topUp: typeof english = {};

@@ -1,0 +1,3 @@
+import type { transaction as english } from '../en/transaction';
+
+export const transaction: typeof english = {};

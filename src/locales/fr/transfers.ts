@@ -1,0 +1,3 @@
+import type { transfers as english } from '../en/transfers';
+
+export const transfers: typeof english = {};

@@ -1,0 +1,14 @@
+export type * from './api';
+export type * from './billing';
+export type * from './biometrics';
+export type * from './common';
+export type * from './datePicker';
+export type * from './lifecycle';
+export type * from './network';
+export type * from './notifications';
+export type * from './photos';
+export type * from './services';
+export type * from './share';
+export type * from './storage';
+export type * from './system';
+export { ServicesProvider, useServices } from './ServicesProvider';

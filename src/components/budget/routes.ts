@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type BudgetRouteParams = {
+  Budget: undefined;
+};
+
+export const budgetScreens: ScreenMap = {};

@@ -1,0 +1,3 @@
+import type { TabScreenMap } from '../../navigation/types';
+
+export const homeTabScreens: TabScreenMap = {};

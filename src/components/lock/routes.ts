@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type LockRouteParams = {
+  SecuritySettings: undefined;
+};
+
+export const lockScreens: ScreenMap = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type NotificationsRouteParams = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsScreens: ScreenMap = {};

@@ -1,0 +1,3 @@
+export type OnboardingRouteParams = {
+  Welcome: undefined;
+};

@@ -1,0 +1,3 @@
+export function PlanWatcher() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../navigation/types';
+
+export type PlanRouteParams = {
+  Plan: undefined;
+};
+
+export const planScreens: ScreenMap = {};

@@ -1,3 +1,14 @@
-import type { plansErrors as english } from '../../en/errors/plans';
-
-export const plansErrors: typeof english = {};
+export const plansErrors = {
+  billing_unavailable: 'Les abonnements sont indisponibles pour le moment.',
+  invalid_receipt: 'La boutique n’a pas pu confirmer cet achat.',
+  receipt_expired: 'Cet abonnement est terminé, il n’y a rien à restaurer.',
+  receipt_already_used: 'Cet achat appartient à un autre compte Florin.',
+  invalid_referral_code: 'Ce code est inconnu. Vérifiez-le avec votre proche.',
+  self_referral: 'C’est votre propre code. Saisissez celui de votre proche.',
+  referral_already_attached: 'Vous avez déjà ajouté un code de parrainage.',
+  referral_window_closed: 'Un code ne peut être ajouté qu’avant l’ouverture du compte.',
+  balance_not_zero: 'Il reste de l’argent sur votre compte. Faites-le d’abord virer.',
+  pending_items: 'Un paiement est encore en cours. Réessayez une fois qu’il sera terminé.',
+  amount_owed: 'Vous devez encore de l’argent sur ce compte. Rechargez-le d’abord.',
+  payout_beneficiary_required: 'Choisissez un compte bancaire pour votre solde.',
+};

@@ -104,6 +104,24 @@ paths:
       responses:
         '204':
           description: The result is recorded.
+  /accounts/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: issueAccountNumber
+      tags: [ accounts ]
+      summary: Issue the account number of a user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountNumberRequest' }
+      responses:
+        '200':
+          description: An IBAN and BIC for EUR, or a sort code and account number for GBP.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IssuedAccountNumber' }
   /payouts/{id}:
     parameters:
       - $ref: '#/components/parameters/ID'
@@ -237,6 +255,20 @@ components:
         paymentId: { type: string }
         result: { type: string, enum: [ approved, declined, expired ] }
         paymentApproved: { type: boolean, description: 'False after an approved challenge when the authorization failed, for example for lack of funds.' }
+    AccountNumberRequest:
+      type: object
+      required: [ holderName, currency, residenceCountry ]
+      properties:
+        holderName: { type: string }
+        currency: { type: string }
+        residenceCountry: { type: string }
+    IssuedAccountNumber:
+      type: object
+      properties:
+        iban: { type: string }
+        bic: { type: string }
+        sortCode: { type: string }
+        accountNumber: { type: string }
     PayeeAccount:
       type: object
       required: [ name, country ]

@@ -1,1 +1,35 @@
-export const identityErrors = {};
+export const identityErrors = {
+  country_not_eligible: 'Only EEA and UK residents can open an account',
+  invalid_email: 'Enter an e-mail address like name@example.com',
+  invalid_phone: 'Enter a valid mobile number',
+  password_too_short: 'Use at least 8 characters',
+  password_too_long:
+    'Use at most 72 characters. Accented letters and emoji count for more than one.',
+  invalid_credentials: 'The e-mail address or password is incorrect',
+  incorrect_password: "That isn't your current password",
+  otp_incorrect: "That code isn't right. Check it and try again.",
+  otp_expired: 'That code has expired. Ask for a new one.',
+  otp_attempts_exceeded: 'Too many wrong codes. Go back and start again.',
+  otp_resend_too_soon: 'Wait a minute before asking for another code',
+  otp_limit_reached: "We've sent too many codes today. Try again tomorrow.",
+  verification_expired: 'This step has timed out. Go back and start again.',
+  email_in_use: 'This e-mail address already belongs to a Florin account',
+  phone_in_use: 'This number already belongs to a Florin account',
+  contact_unchanged: 'Your account already uses this one',
+  enrollment_expired: "We need to check that it's you with a new code",
+  keys_already_registered: 'Sign in again to set a new security code',
+  nonce_reused: "We've already received this request",
+  temporarily_restricted:
+    'For your safety, this is paused for 24 hours after a password reset',
+  invalid_name: 'Enter your name as it appears on your document',
+  invalid_address: 'Check this part of your address',
+  invalid_date_of_birth: 'Enter a valid date of birth',
+  under_minimum_age: 'You must be 18 or over to open an account',
+  document_country_mismatch:
+    'Use a document issued by the country where you live',
+  image_invalid: "We couldn't read this photo. Use a JPEG or PNG picture.",
+  image_too_large: 'Use a photo of at most 10 MB and 50 megapixels',
+  kyc_already_submitted: "We've already received your documents",
+  kyc_attempts_exceeded:
+    "You've used all three tries. Contact support to go further.",
+};

@@ -1,0 +1,1 @@
+DROP TABLE merchant_categories, spending_totals, postings, transactions, accounts;

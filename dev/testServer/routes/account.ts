@@ -1,0 +1,3 @@
+import type { TestServer } from '../TestServer';
+
+export function addAccountRoutes(_server: TestServer): void {}

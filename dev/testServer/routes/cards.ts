@@ -1,0 +1,3 @@
+import type { TestServer } from '../TestServer';
+
+export function addCardsRoutes(_server: TestServer): void {}

@@ -1,0 +1,3 @@
+import type { TestServer } from '../TestServer';
+
+export function addOnboardingRoutes(_server: TestServer): void {}

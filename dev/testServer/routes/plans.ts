@@ -1,0 +1,3 @@
+import type { TestServer } from '../TestServer';
+
+export function addPlansRoutes(_server: TestServer): void {}

@@ -1,0 +1,3 @@
+import type { TestServer } from '../TestServer';
+
+export function addProfileRoutes(_server: TestServer): void {}

@@ -11,6 +11,8 @@ import type {
 
 export interface DeviceState {
   deviceId: string;
+  /** The user of the latest `GET /me` reply, on whom the simulator panel acts. */
+  currentUserId: string | null;
   isOnline: boolean;
   appStatus: AppStatus;
   /** Added to the real time. */
@@ -53,6 +55,7 @@ export const SYSTEM_SETTINGS_URL = 'app-settings:';
 
 const DEFAULT_STATE: DeviceState = {
   deviceId: 'simulated-device',
+  currentUserId: null,
   isOnline: true,
   appStatus: 'active',
   clockOffsetMs: 0,

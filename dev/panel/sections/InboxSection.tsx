@@ -1,0 +1,3 @@
+export function InboxSection() {
+  return null;
+}

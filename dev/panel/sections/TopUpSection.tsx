@@ -1,0 +1,3 @@
+export function TopUpSection() {
+  return null;
+}

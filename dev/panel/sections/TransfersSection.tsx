@@ -1,0 +1,3 @@
+export function TransfersSection() {
+  return null;
+}

@@ -1496,7 +1496,7 @@ components:
         - invalid_receipt
         - receipt_expired
         - receipt_already_used
-        - invalid_referral_code
+        - referral_code_invalid
         - self_referral
         - referral_already_attached
         - referral_window_closed

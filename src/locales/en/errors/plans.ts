@@ -3,7 +3,7 @@ export const plansErrors = {
   invalid_receipt: "The store couldn't confirm this purchase.",
   receipt_expired: 'This subscription has ended, so there is nothing to restore.',
   receipt_already_used: 'This purchase belongs to another Florin account.',
-  invalid_referral_code: "We don't know this code. Check it with your friend.",
+  referral_code_invalid: "We don't know this code. Check it with your friend.",
   self_referral: "That's your own code. Enter the one your friend gave you.",
   referral_already_attached: "You've already added a friend's code.",
   referral_window_closed: 'A code can only be added before your account is open.',

@@ -3,7 +3,7 @@ export const plansErrors = {
   invalid_receipt: 'La boutique n’a pas pu confirmer cet achat.',
   receipt_expired: 'Cet abonnement est terminé, il n’y a rien à restaurer.',
   receipt_already_used: 'Cet achat appartient à un autre compte Florin.',
-  invalid_referral_code: 'Ce code est inconnu. Vérifiez-le avec votre proche.',
+  referral_code_invalid: 'Ce code est inconnu. Vérifiez-le avec votre proche.',
   self_referral: 'C’est votre propre code. Saisissez celui de votre proche.',
   referral_already_attached: 'Vous avez déjà ajouté un code de parrainage.',
   referral_window_closed: 'Un code ne peut être ajouté qu’avant l’ouverture du compte.',

@@ -1,0 +1,3 @@
+DROP TABLE usage_counters;
+DROP TABLE store_purchases;
+DROP TABLE subscriptions;

@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 
+import { decodeUtf8 } from '../utils/decodeUtf8';
 import type { Schema } from './types';
 
 /** The server's codes, plus the two for a request that received no response. */
@@ -46,7 +47,7 @@ export function convertToApiError(error: unknown): ApiError {
   if (isApiError(error)) {
     return error;
   }
-  if (!isAxiosError<Partial<Schema<'Error'>> | undefined>(error)) {
+  if (!isAxiosError(error)) {
     return { code: 'internal_error' };
   }
   if (!error.response) {
@@ -54,6 +55,18 @@ export function convertToApiError(error: unknown): ApiError {
   }
   const { status, data } = error.response;
   // A proxy's error page has no code.
-  const code = data?.code ?? 'service_unavailable';
-  return { code, status, field: data?.field, retryAt: data?.retryAt };
+  const { code = 'service_unavailable', field, retryAt } = parseErrorBody(data);
+  return { code, status, field, retryAt };
+}
+
+/** Parses the body of a failed request of any `responseType`. */
+function parseErrorBody(data: unknown): Partial<Schema<'Error'>> {
+  try {
+    if (data instanceof ArrayBuffer) {
+      return JSON.parse(decodeUtf8(new Uint8Array(data)));
+    }
+    return typeof data === 'string' ? JSON.parse(data) : (data ?? {});
+  } catch {
+    return {};
+  }
 }

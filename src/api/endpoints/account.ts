@@ -1,0 +1,17 @@
+import { api } from '../api';
+import type { Schema } from '../types';
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getCurrentUser: build.query<Schema<'User'>, void>({
+      query: () => ({ path: '/me' }),
+      providesTags: ['User'],
+    }),
+    getHome: build.query<Schema<'Home'>, void>({
+      query: () => ({ path: '/home' }),
+      providesTags: ['Account', 'Transaction'],
+    }),
+  }),
+});
+
+export const { useGetCurrentUserQuery, useGetHomeQuery } = accountApi;

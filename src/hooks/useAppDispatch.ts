@@ -1,0 +1,1 @@
+export { useAppDispatch } from '../store/hooks';

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { type AppStatus, useServices } from '../services';
+
+export function useAppStatus(): AppStatus {
+  const { lifecycle } = useServices();
+  return useSyncExternalStore(lifecycle.subscribe, lifecycle.getStatus);
+}

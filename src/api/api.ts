@@ -39,7 +39,6 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: TAG_TYPES,
-  refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });

@@ -7,10 +7,7 @@ import type { ApiRequest, Schema } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface SessionTokens {
-  accessToken: string;
-  refreshToken: string;
-}
+export type SessionTokens = Schema<'TokenPair'>;
 
 export interface ApiClientOptions {
   transport: ApiTransport;
@@ -45,6 +42,17 @@ export class ApiClient {
     this.tokens = null;
     this.sessionAbort.abort();
     this.sessionAbort = new AbortController();
+  }
+
+  /** Revokes the session on the server. It uses a client of its own, which `closeSession` does not abort. */
+  async revokeSession(): Promise<void> {
+    const client = new ApiClient({
+      ...this.options,
+      onTokensRefreshed: async () => {},
+      onSessionRevoked: () => {},
+    });
+    client.tokens = this.tokens;
+    await client.send({ method: 'POST', path: '/signout' });
   }
 
   /**
@@ -82,17 +90,13 @@ export class ApiClient {
   private async refresh({ refreshToken }: SessionTokens): Promise<void> {
     const { signal } = this.sessionAbort;
     try {
-      const response = await this.execute<Schema<'Tokens'>>(
+      const tokens = await this.execute<SessionTokens>(
         serializeRequest({
           method: 'POST',
-          path: '/sessions/refresh',
+          path: '/tokens/refresh',
           body: { refreshToken },
         })
       );
-      const tokens = {
-        accessToken: response.accessToken,
-        refreshToken: response.refreshToken,
-      };
       await this.options.onTokensRefreshed(tokens);
       if (!signal.aborted) {
         this.tokens = tokens;

@@ -1,6 +1,6 @@
 import type { Services } from '../services';
 
-const INSTALLATION_MARKER = 'installed';
+export const INSTALLATION_MARKER = 'installed';
 
 /**
  * Clears the keychain on the first start of an installation. iOS keeps keychain

@@ -7,6 +7,7 @@ import { PERSIST, persistReducer } from 'redux-persist';
 
 import { api } from '../api/api';
 import { ApiClient } from '../api/client';
+import type { LiveEvent } from '../api/liveEvents';
 import { i18n } from '../locales/i18n';
 import { saveCredential } from '../security/credentials';
 import type { Services } from '../services';
@@ -22,6 +23,7 @@ export interface StoreDependencies {
   services: Services;
   client: ApiClient;
   encryptedStorage: EncryptedStorage;
+  liveEventListeners: Set<(event: LiveEvent) => void>;
 }
 
 function createStore(dependencies: StoreDependencies) {
@@ -79,6 +81,7 @@ export function createAppStore(services: Services) {
     services,
     client,
     encryptedStorage,
+    liveEventListeners: new Set(),
   };
   const store: AppStore = createStore(dependencies);
   return { store, dependencies };

@@ -6,7 +6,7 @@ import { sessionEnded } from './sessionSlice';
 
 /** The last responses that the app needs to start without a network. The only persisted slice. */
 interface OfflineCacheState {
-  user?: Schema<'User'>;
+  user?: Schema<'Me'>;
   home?: Schema<'Home'>;
 }
 
@@ -18,7 +18,7 @@ export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
   reducers: {
-    userReceived(state, action: PayloadAction<Schema<'User'>>) {
+    userReceived(state, action: PayloadAction<Schema<'Me'>>) {
       state.user = action.payload;
     },
   },

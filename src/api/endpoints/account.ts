@@ -3,7 +3,7 @@ import type { Schema } from '../types';
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getCurrentUser: build.query<Schema<'User'>, void>({
+    getCurrentUser: build.query<Schema<'Me'>, void>({
       query: () => ({ path: '/me' }),
       providesTags: ['User'],
     }),

@@ -1,1 +1,8 @@
-export const navigation = {};
+export const navigation = {
+  tabs: {
+    Home: 'Home',
+    Activity: 'Activity',
+    Cards: 'Cards',
+    Settings: 'Settings',
+  },
+};

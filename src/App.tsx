@@ -1,0 +1,28 @@
+import { StatusBar, StyleSheet, View } from 'react-native';
+
+import { AppProviders } from './AppProviders';
+import { LockGate } from './components/lock/components/LockGate';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { Services } from './services';
+import { colors } from './theme';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps) {
+  return (
+    <View style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <AppProviders services={services}>
+        <LockGate>
+          <AppNavigator />
+        </LockGate>
+      </AppProviders>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

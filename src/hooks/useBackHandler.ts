@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Gives Android's back button to `onBack`, ahead of the navigator, while the caller is mounted. */
+export function useBackHandler(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      }
+    );
+    return () => subscription.remove();
+  }, []);
+}

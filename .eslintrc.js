@@ -19,13 +19,15 @@ const nativeOnlyPackages = [
   'react-native-share',
 ];
 
-const barrelImports = ['date-fns', 'date-fns/locale', 'lucide-react-native'].map(
-  (name) => ({
-    name,
-    allowTypeImports: true,
-    message: 'Import by subpath: Metro bundles the whole barrel.',
-  })
-);
+const barrelImports = [
+  'date-fns',
+  'date-fns/locale',
+  'lucide-react-native',
+].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import by subpath: Metro bundles the whole barrel.',
+}));
 
 const devImports = {
   group: ['**/dev', '**/dev/**', '**/e2e/**'],
@@ -94,7 +96,10 @@ module.exports = {
       excludedFiles: ['*.test.{ts,tsx}'],
       rules: restrictImports(devImports),
     },
-    { files: ['index.js'], rules: { 'no-restricted-imports': ['error', { patterns: [devImports] }] } },
+    {
+      files: ['index.js'],
+      rules: { 'no-restricted-imports': ['error', { patterns: [devImports] }] },
+    },
     {
       files: ['src/theme.ts'],
       rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax] },

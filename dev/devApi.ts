@@ -14,7 +14,10 @@ export async function sendJsonRequest<Reply>(
 ): Promise<Reply> {
   const response = await fetch(url, {
     method,
-    headers: { ...headers, ...(body && { 'Content-Type': 'application/json' }) },
+    headers: {
+      ...headers,
+      ...(body && { 'Content-Type': 'application/json' }),
+    },
     body: body && JSON.stringify(body),
   });
   const text = await response.text();

@@ -6,8 +6,18 @@ import { settings } from './settings';
 const CONNECT_TIMEOUT_MS = 3000;
 
 const dependencies = [
-  { name: 'PostgreSQL', variable: 'DATABASE_URL', url: settings.databaseUrl, defaultPort: 5432 },
-  { name: 'Redis', variable: 'REDIS_URL', url: settings.redisUrl, defaultPort: 6379 },
+  {
+    name: 'PostgreSQL',
+    variable: 'DATABASE_URL',
+    url: settings.databaseUrl,
+    defaultPort: 5432,
+  },
+  {
+    name: 'Redis',
+    variable: 'REDIS_URL',
+    url: settings.redisUrl,
+    defaultPort: 6379,
+  },
 ];
 
 async function isReachable(host: string, port: number): Promise<boolean> {
@@ -43,7 +53,8 @@ async function listDependencyErrors(): Promise<string[]> {
 }
 
 function startProcesses() {
-  const { httpAddress, databaseUrl, redisUrl, metroPort, previewPort } = settings;
+  const { httpAddress, databaseUrl, redisUrl, metroPort, previewPort } =
+    settings;
   const apiUrl = `http://${httpAddress}`;
   console.log(`Preview  http://127.0.0.1:${previewPort}`);
   console.log(`API      ${apiUrl}`);

@@ -25,7 +25,10 @@ export function ClockSection() {
       updateDevice({ clockOffsetMs });
     }
   });
-  useEffect(() => serverClock && followServerClock(serverClock.now), [serverClock]);
+  useEffect(
+    () => serverClock && followServerClock(serverClock.now),
+    [serverClock]
+  );
 
   async function setClock(timeMs: number) {
     const clockOffsetMs = timeMs - Date.now();

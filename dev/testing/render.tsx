@@ -1,0 +1,124 @@
+import { CommonActions, NavigationContainer } from '@react-navigation/native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { App } from '../../src/App';
+import { AppProviders } from '../../src/AppProviders';
+import { OverlayProvider } from '../../src/components/common';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import type { AppRouteParams } from '../../src/navigation/types';
+import { PhoneSafeArea } from '../PhoneSafeArea';
+import { buildSignedInDevice, TEST_SECURITY_CODE } from '../seedDevice';
+import {
+  createTestEnvironment,
+  type TestEnvironment,
+  type TestEnvironmentOptions,
+} from './createTestEnvironment';
+
+interface RenderAppOptions extends TestEnvironmentOptions {
+  /** The default is `unlocked`. */
+  session?: 'signedOut' | 'locked' | 'unlocked';
+}
+
+export const TEST_TOKENS = {
+  accessToken: 'test-access-token',
+  refreshToken: 'test-refresh-token',
+};
+
+function storeSession({ credentialStore, storage }: TestEnvironment) {
+  const stored = buildSignedInDevice(TEST_TOKENS);
+  Object.entries(stored.keychain).forEach(([key, value]) =>
+    credentialStore.items.set(key, value)
+  );
+  Object.entries(stored.storage).forEach(([key, value]) =>
+    storage.items.set(key, value)
+  );
+}
+
+/** Renders one component, without the app's navigator, for a signed-in user. */
+export async function renderWithServices(
+  element: ReactElement,
+  options?: TestEnvironmentOptions
+): Promise<TestEnvironment> {
+  const environment = createTestEnvironment(options);
+  storeSession(environment);
+
+  function Wrapper({ children }: { children: ReactNode }) {
+    return (
+      <PhoneSafeArea>
+        <AppProviders services={environment.services}>
+          <NavigationContainer>
+            <OverlayProvider>{children}</OverlayProvider>
+          </NavigationContainer>
+        </AppProviders>
+      </PhoneSafeArea>
+    );
+  }
+
+  render(element, { wrapper: Wrapper });
+  await flushPromises();
+  return environment;
+}
+
+/** Renders the whole app. */
+export async function renderApp({
+  session = 'unlocked',
+  ...options
+}: RenderAppOptions = {}): Promise<TestEnvironment> {
+  const environment = createTestEnvironment(options);
+  if (session !== 'signedOut') {
+    storeSession(environment);
+  }
+  await launchApp(environment);
+  if (session === 'unlocked') {
+    await unlockApp();
+  }
+  return environment;
+}
+
+/** Starts the app again with the same keychain, storage and server. */
+export async function restartApp(environment: TestEnvironment): Promise<void> {
+  screen.unmount();
+  await launchApp(environment);
+}
+
+async function launchApp({ services }: TestEnvironment) {
+  render(<App services={services} />, { wrapper: PhoneSafeArea });
+  await flushPromises();
+}
+
+/** Presses the digits of `code` on the topmost keypad. */
+export async function enterCode(code = TEST_SECURITY_CODE): Promise<void> {
+  for (const digit of code) {
+    const keys = await screen.findAllByRole('button', { name: digit });
+    fireEvent.press(keys.at(-1)!);
+  }
+  await flushPromises();
+}
+
+export async function unlockApp(): Promise<void> {
+  await enterCode();
+  await waitFor(() => {
+    expect(screen.queryByRole('button', { name: '0' })).toBeNull();
+    expect(navigationRef.isReady()).toBe(true);
+  });
+}
+
+/** Opens a route of the app's navigator. */
+export async function openRoute<Name extends keyof AppRouteParams>(
+  name: Name,
+  params?: AppRouteParams[Name]
+): Promise<void> {
+  await act(async () =>
+    navigationRef.dispatch(CommonActions.navigate(name, params))
+  );
+}
+
+function flushPromises(): Promise<void> {
+  return act(async () => {});
+}

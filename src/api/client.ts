@@ -125,7 +125,6 @@ export class ApiClient {
         data: request.body,
         responseType: request.responseType,
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-        transitional: { clarifyTimeoutError: true },
         signal: this.sessionAbort.signal,
         headers: {
           'Accept-Language': getLanguage(),

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 
 import { decodeUtf8 } from '../utils/decodeUtf8';
 import type { Schema } from './types';
@@ -51,7 +51,7 @@ export function convertToApiError(error: unknown): ApiError {
     return { code: 'internal_error' };
   }
   if (!error.response) {
-    return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error' };
+    return { code: error.code === AxiosError.ECONNABORTED ? 'timeout' : 'network_error' };
   }
   const { status, data } = error.response;
   // A proxy's error page has no code.

@@ -28,6 +28,8 @@ export interface DeviceState {
   /** Set it to press a notification. The fake clears it on delivery. */
   pressedNotification: NotificationData | null;
   billingOutcome: 'succeeded' | 'cancelled' | 'failed' | 'unavailable';
+  /** The simulated store account's purchase. */
+  storeReceipt: string | null;
   clipboardText: string | null;
   sharedText: string | null;
   openedUrl: string | null;
@@ -68,6 +70,7 @@ const DEFAULT_STATE: DeviceState = {
   isNotificationPromptAccepted: true,
   pressedNotification: null,
   billingOutcome: 'succeeded',
+  storeReceipt: null,
   clipboardText: null,
   sharedText: null,
   openedUrl: null,

@@ -1,0 +1,1 @@
+DROP TABLE confirmations, known_devices, sessions;

@@ -1,0 +1,1 @@
+DROP TABLE identity_photos, identity_checks;

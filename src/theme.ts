@@ -2,12 +2,13 @@ import type { TextStyle } from 'react-native';
 
 export const colors = {
   background: '#1a1a1a',
+  sheet: '#1f1f1f',
   surface: '#2a2a2a',
   surfaceRaised: '#333333',
   border: '#444444',
   textPrimary: '#ffffff',
   textMuted: '#a8a8a8',
-  textDisabled: '#757575',
+  textDisabled: '#858585',
   textOnFill: '#121212',
   accent: '#81b0ff',
   positive: '#5cc861',
@@ -36,12 +37,28 @@ export function getTint(color: ColorName, opacity = 0.15): string {
   return colors[color] + alpha.padStart(2, '0');
 }
 
-/** Gradient stops and text colour of each payment card design. */
+/** Gradient stops, text colour and watermark opacity of each payment card design. */
 export const cardPalettes = {
-  virtual: { stops: ['#b0ccff', '#76a3f7', '#7078ee'], text: '#0b1533' },
-  physical: { stops: ['#585b63', '#34363c', '#212226'], text: '#ffffff' },
-  frozen: { stops: ['#eef7ff', '#c3dcee', '#9dbcd6'], text: '#14304a' },
-  inactive: { stops: ['#3a3a3a', '#2e2e2e', '#262626'], text: '#b8b8b8' },
+  virtual: {
+    stops: ['#b0ccff', '#76a3f7', '#7078ee'],
+    text: '#0b1533',
+    markOpacity: 0.22,
+  },
+  physical: {
+    stops: ['#585b63', '#34363c', '#212226'],
+    text: '#ffffff',
+    markOpacity: 0.1,
+  },
+  frozen: {
+    stops: ['#eef7ff', '#c3dcee', '#9dbcd6'],
+    text: '#14304a',
+    markOpacity: 0.45,
+  },
+  inactive: {
+    stops: ['#3a3a3a', '#2e2e2e', '#262626'],
+    text: '#b8b8b8',
+    markOpacity: 0.05,
+  },
 } as const;
 
 export const spacing = {
@@ -63,9 +80,20 @@ export const radii = {
 
 export const sizes = { touchTarget: 44, control: 54, header: 52 } as const;
 
+/** Below these window sizes, screens use smaller artwork and tighter layouts. */
+export const COMPACT_WINDOW_HEIGHT = 680;
+export const COMPACT_WINDOW_WIDTH = 360;
+
 export const durationsMs = { short: 150, medium: 240, long: 600 } as const;
 
 export const typography = {
+  entry: {
+    fontSize: 60,
+    lineHeight: 72,
+    fontWeight: '700',
+    letterSpacing: -1.5,
+    fontVariant: ['tabular-nums'],
+  },
   balance: {
     fontSize: 48,
     lineHeight: 58,

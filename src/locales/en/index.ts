@@ -13,7 +13,6 @@ import { onboarding } from './onboarding';
 import { plan } from './plan';
 import { profile } from './profile';
 import { recovery } from './recovery';
-import { security } from './security';
 import { settings } from './settings';
 import { statements } from './statements';
 import { topUp } from './topUp';
@@ -36,7 +35,6 @@ export const en = {
   plan,
   profile,
   recovery,
-  security,
   settings,
   statements,
   topUp,

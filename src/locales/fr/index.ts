@@ -14,7 +14,6 @@ import { onboarding } from './onboarding';
 import { plan } from './plan';
 import { profile } from './profile';
 import { recovery } from './recovery';
-import { security } from './security';
 import { settings } from './settings';
 import { statements } from './statements';
 import { topUp } from './topUp';
@@ -37,7 +36,6 @@ export const fr: typeof en = {
   plan,
   profile,
   recovery,
-  security,
   settings,
   statements,
   topUp,

@@ -20,10 +20,11 @@ export function Sheet({ visible, ...content }: SheetProps) {
   const { onClose } = content;
 
   useLayoutEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-      return () => overlay.hideSheet(id);
+    if (!visible) {
+      return;
     }
+    Keyboard.dismiss();
+    return () => overlay.hideSheet(id);
   }, [id, overlay, visible]);
 
   // Runs after every render, to pass on the latest children.

@@ -6,9 +6,10 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'color' | 'iconSize' | 'disabled'
+  'title' | 'subtitle' | 'icon' | 'color' | 'iconSize'
 > {
   value: boolean;
+  disabled?: boolean;
   onValueChange: (value: boolean) => void;
 }
 

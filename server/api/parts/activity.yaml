@@ -281,8 +281,8 @@ components:
         token: { type: string, pattern: '^[A-Za-z0-9_:.-]+$', maxLength: 1024, example: 0f744707bebcf74f }
     PushTopic:
       type: string
-      description: The `topic` in a push's data. Its `targetId` is a challenge ID for `three_d_secure`, and a transaction ID for `card_payment` and `money_received`.
-      enum: [three_d_secure, card_payment, money_received, identity_decision, budget_alert]
+      description: The `topic` in a push's data. Its `targetId` is a challenge ID for `three_d_secure`, and a transaction ID for a topic that reports one.
+      enum: [three_d_secure, card_payment, cash_withdrawal, card_refund, card_shipped, money_received, identity_decision, budget_alert]
     NotificationPreferences:
       type: object
       required: [cardPayments, moneyReceived, budgetAlerts]

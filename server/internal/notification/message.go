@@ -23,6 +23,9 @@ type Topic string
 const (
 	TopicThreeDSecure     Topic = "three_d_secure"
 	TopicCardPayment      Topic = "card_payment"
+	TopicCashWithdrawal   Topic = "cash_withdrawal"
+	TopicCardRefund       Topic = "card_refund"
+	TopicCardShipped      Topic = "card_shipped"
 	TopicMoneyReceived    Topic = "money_received"
 	TopicIdentityDecision Topic = "identity_decision"
 	TopicBudgetAlert      Topic = "budget_alert"
@@ -31,13 +34,13 @@ const (
 // Message holds the values of a push message. Its text is composed in the recipient's language.
 type Message struct {
 	Topic Topic
-	// TargetID is the challenge for TopicThreeDSecure, and the transaction for TopicCardPayment and TopicMoneyReceived.
+	// TargetID is the challenge for TopicThreeDSecure, and the transaction for a topic that reports one.
 	TargetID uuid.UUID
 	// Counterparty is the merchant or the sender.
 	Counterparty string
 	// AmountMinor is unsigned and in the account currency. For TopicBudgetAlert it is the budget.
 	AmountMinor int64
-	// IsDeclined marks a declined card payment or a rejected identity check.
+	// IsDeclined marks a declined card payment or withdrawal, or a rejected identity check.
 	IsDeclined bool
 	// BudgetScope is a category or "overall", and BudgetPercent the threshold that spending reached.
 	BudgetScope   string

@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 )
 
-// Preferences says which optional topics a member receives. 3-D Secure and identity messages cannot be turned off.
+// Preferences says which optional topics a member receives. The other topics cannot be turned off.
 type Preferences struct {
 	CardPayments  bool `json:"cardPayments"`
 	MoneyReceived bool `json:"moneyReceived"`
@@ -24,9 +24,9 @@ type PreferencesChange struct {
 
 func (p Preferences) allows(topic Topic) bool {
 	switch topic {
-	case TopicCardPayment:
+	case TopicCardPayment, TopicCashWithdrawal:
 		return p.CardPayments
-	case TopicMoneyReceived:
+	case TopicMoneyReceived, TopicCardRefund:
 		return p.MoneyReceived
 	case TopicBudgetAlert:
 		return p.BudgetAlerts

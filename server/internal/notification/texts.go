@@ -11,6 +11,7 @@ type textTemplate struct{ title, body string }
 
 type languageTexts struct {
 	threeDSecure, cardPayment, cardDeclined, moneyReceived textTemplate
+	cashWithdrawal, cardRefund, cardShipped                textTemplate
 	identityApproved, identityRejected                     textTemplate
 	budgetNearLimit, budgetLimitReached                    textTemplate
 	budgetNames                                            map[string]string
@@ -20,6 +21,9 @@ var englishTexts = languageTexts{
 	threeDSecure:       textTemplate{"Approve your payment", "{counterparty} is waiting for your approval. Open Florin to review it."},
 	cardPayment:        textTemplate{"{counterparty}", "You paid {amount} with your card."},
 	cardDeclined:       textTemplate{"Payment declined", "{amount} at {counterparty} didn't go through. Tap to see why."},
+	cashWithdrawal:     textTemplate{"Cash withdrawal", "You took out {amount} at {counterparty}."},
+	cardRefund:         textTemplate{"Refund received", "{counterparty} refunded {amount}."},
+	cardShipped:        textTemplate{"Your card is on its way", "Activate it in Florin when it arrives."},
 	moneyReceived:      textTemplate{"Money received", "{counterparty} sent you {amount}."},
 	identityApproved:   textTemplate{"Your account is open", "We've confirmed your identity. Your virtual card is ready."},
 	identityRejected:   textTemplate{"We couldn't confirm your identity", "Open Florin to see what to do next."},
@@ -37,6 +41,9 @@ var frenchTexts = languageTexts{
 	threeDSecure:       textTemplate{"Validez votre paiement", "{counterparty} attend votre validation. Ouvrez Florin pour vérifier."},
 	cardPayment:        textTemplate{"{counterparty}", "Vous avez payé {amount} avec votre carte."},
 	cardDeclined:       textTemplate{"Paiement refusé", "Le paiement de {amount} chez {counterparty} a échoué. Touchez pour savoir pourquoi."},
+	cashWithdrawal:     textTemplate{"Retrait d’espèces", "Vous avez retiré {amount} ({counterparty})."},
+	cardRefund:         textTemplate{"Remboursement reçu", "{counterparty} vous a remboursé {amount}."},
+	cardShipped:        textTemplate{"Votre carte est en route", "Activez-la dans Florin dès sa réception."},
 	moneyReceived:      textTemplate{"Argent reçu", "{counterparty} vous a envoyé {amount}."},
 	identityApproved:   textTemplate{"Votre compte est ouvert", "Votre identité est confirmée. Votre carte virtuelle est prête."},
 	identityRejected:   textTemplate{"Nous n’avons pas pu confirmer votre identité", "Ouvrez Florin pour connaître la suite."},
@@ -68,21 +75,21 @@ func composeText(message Message, language string, currency money.Currency) (tit
 
 func (t languageTexts) selectTemplate(message Message) textTemplate {
 	switch {
-	case message.Topic == TopicThreeDSecure:
-		return t.threeDSecure
-	case message.Topic == TopicCardPayment && message.IsDeclined:
-		return t.cardDeclined
-	case message.Topic == TopicCardPayment:
-		return t.cardPayment
-	case message.Topic == TopicMoneyReceived:
-		return t.moneyReceived
 	case message.Topic == TopicIdentityDecision && message.IsDeclined:
 		return t.identityRejected
-	case message.Topic == TopicIdentityDecision:
-		return t.identityApproved
-	case message.BudgetPercent < 100:
-		return t.budgetNearLimit
-	default:
+	case message.IsDeclined:
+		return t.cardDeclined
+	case message.BudgetPercent >= 100:
 		return t.budgetLimitReached
 	}
+	return map[Topic]textTemplate{
+		TopicThreeDSecure:     t.threeDSecure,
+		TopicCardPayment:      t.cardPayment,
+		TopicCashWithdrawal:   t.cashWithdrawal,
+		TopicCardRefund:       t.cardRefund,
+		TopicCardShipped:      t.cardShipped,
+		TopicMoneyReceived:    t.moneyReceived,
+		TopicIdentityDecision: t.identityApproved,
+		TopicBudgetAlert:      t.budgetNearLimit,
+	}[message.Topic]
 }

@@ -20,7 +20,7 @@ const (
 	PlatformAndroid Platform = "android"
 )
 
-// PushToken addresses the device of one session.
+// PushToken addresses the device of one session, and is deleted with that session.
 type PushToken struct {
 	Token     string
 	SessionID uuid.UUID
@@ -60,7 +60,7 @@ func deleteToken(db *gorm.DB, token string) error {
 	return nil
 }
 
-// listDevices returns the devices whose session is still signed in, by user ID.
+// listDevices returns the devices of the users, by user ID.
 func listDevices(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID][]device, error) {
 	// One array parameter keeps one prepared statement for every batch size.
 	idArray := "{" + strings.Join(uuid.UUIDs(userIDs).Strings(), ",") + "}"
@@ -71,7 +71,6 @@ func listDevices(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID][]device, erro
 			COALESCE(preferences.money_received, true) AS money_received,
 			COALESCE(preferences.budget_alerts, true) AS budget_alerts
 		FROM push_tokens
-		JOIN sessions ON sessions.id = push_tokens.session_id AND sessions.revoked_at IS NULL
 		JOIN users ON users.id = push_tokens.user_id
 		LEFT JOIN notification_preferences AS preferences ON preferences.user_id = push_tokens.user_id
 		WHERE push_tokens.user_id = ANY(?::uuid[])`, idArray).Find(&devices).Error

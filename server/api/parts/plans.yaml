@@ -84,7 +84,7 @@ paths:
       operationId: closeAccount
       tags: [offboarding]
       summary: Close the account and pay out the remainder
-      description: Call it again with another beneficiary after a failed payout, or to claim money that reached a closed account.
+      description: Call it again with another beneficiary after a failed payout.
       security:
         - { bearerAuth: [], confirmation: [] }
       requestBody:
@@ -223,14 +223,15 @@ components:
         status: { type: string, enum: [pending, completed, failed] }
     Closure:
       type: object
-      required: [step, currency, balanceMinor, owedMinor, hasPendingItems, retainedUntil]
+      required: [step, currency, balanceMinor, owedMinor, payableMinor, hasPendingItems, retainedUntil]
       properties:
         step:
           type: string
           enum: [no_account, not_started, awaiting_pending_items, awaiting_repayment, awaiting_beneficiary, paying_out, closed]
         currency: { $ref: '#/components/schemas/Currency' }
-        balanceMinor: { type: integer, format: int64, description: 'On a closed account, the amount payable to the member.' }
+        balanceMinor: { type: integer, format: int64 }
         owedMinor: { type: integer, format: int64 }
+        payableMinor: { type: integer, format: int64, description: Money that reached the account after it closed. Support pays it out. }
         hasPendingItems: { type: boolean }
         payout: { $ref: '#/components/schemas/ClosurePayout' }
         closedAt: { type: string, format: date-time }

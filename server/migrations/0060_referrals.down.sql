@@ -1,0 +1,2 @@
+DROP TABLE rewarded_identities;
+DROP TABLE referrals;

@@ -1,0 +1,1 @@
+DROP TABLE bank_credits, top_ups;

@@ -56,9 +56,9 @@ type Options struct {
 
 // Login describes a seeded member to the simulator panel.
 type Login struct {
-	Name string `json:"name"`
-	Email string `json:"email"`
-	Password string `json:"password"`
+	Name        string `json:"name"`
+	Email       string `json:"email"`
+	Password    string `json:"password"`
 	Description string `json:"description"`
 }
 

@@ -1,0 +1,7 @@
+package main
+
+import "florin/server/internal/app"
+
+func newPlanDependencies() app.PlanDependencies {
+	return app.PlanDependencies{}
+}

@@ -1,0 +1,9 @@
+package main
+
+import "florin/server/internal/app"
+
+type transferSettings struct{}
+
+func newTransferDependencies(transferSettings) (app.TransferDependencies, error) {
+	return app.TransferDependencies{}, nil
+}

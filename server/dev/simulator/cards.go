@@ -1,0 +1,6 @@
+package simulator
+
+// Cards simulates the partner's cards routes.
+type Cards struct{}
+
+func newCards(*Simulator) *Cards { return &Cards{} }

@@ -1,0 +1,21 @@
+package app
+
+import (
+	"context"
+
+	"florin/server/internal/notification"
+)
+
+// NotificationDependencies are the push adapters.
+type NotificationDependencies struct {
+	PushSenders map[notification.Platform]notification.PushSender
+}
+
+func (a *App) wireNotifications() {
+	a.Services.Notifications = notification.NewService(a.dependencies.DB, a.dependencies.Redis, a.dependencies.Notifications.PushSenders, a.dependencies.Logger)
+	a.workers = append(a.workers, func(ctx context.Context) error {
+		<-ctx.Done()
+		a.Services.Notifications.Close()
+		return nil
+	})
+}

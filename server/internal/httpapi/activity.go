@@ -1,0 +1,4 @@
+package httpapi
+
+// ActivityServices are the services behind the activity operations.
+type ActivityServices struct{}

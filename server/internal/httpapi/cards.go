@@ -1,0 +1,4 @@
+package httpapi
+
+// CardServices are the services behind the cards operations.
+type CardServices struct{}

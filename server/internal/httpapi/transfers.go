@@ -1,0 +1,4 @@
+package httpapi
+
+// TransferServices are the services behind the transfers operations.
+type TransferServices struct{}

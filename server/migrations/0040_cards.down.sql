@@ -1,0 +1,1 @@
+DROP TABLE card_challenges, card_refunds, card_authorizations, cards;

@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListCardsQuery } from '../../api/endpoints/cards';
+import { isApiError } from '../../api/errors';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  Button,
+  OfflineBanner,
+  ResultView,
+  Screen,
+  TextField,
+} from '../common';
+import { PinEntry } from './components/PinEntry';
+
+export function ActivateCardScreen({
+  navigation,
+  route,
+}: ScreenProps<'ActivateCard'>) {
+  const { t } = useTranslation();
+  const getErrorText = useErrorMessage();
+  const isOffline = useIsOffline();
+  const { sendConfirmed } = useConfirmation();
+  const { cardId } = route.params;
+  const { data, refetch } = useListCardsQuery();
+  const card = data?.cards.find(({ id }) => id === cardId);
+  const remainingAttempts = card?.delivery?.remainingActivationAttempts;
+  const [step, setStep] = useState<'digits' | 'pin' | 'done'>('digits');
+  const [last4, setLast4] = useState('');
+  const [digitsProblem, setDigitsProblem] = useState<'length' | 'mismatch'>();
+
+  function submitDigits() {
+    if (last4.length === 4) {
+      setStep('pin');
+    } else {
+      setDigitsProblem('length');
+    }
+  }
+
+  function changeDigits(text: string) {
+    // Keeps the last four digits of a pasted full number.
+    setLast4(text.replace(/\D/g, '').slice(-4));
+    setDigitsProblem(undefined);
+  }
+
+  async function submitPin(pin: string) {
+    try {
+      const outcome = await sendConfirmed({
+        request: {
+          method: 'POST',
+          path: `/cards/${cardId}/activation`,
+          body: { last4, pin },
+        },
+        reason: t('cards.prompts.activate'),
+        invalidates: ['Card'],
+      });
+      if (outcome.status === 'sent') {
+        setStep('done');
+      }
+    } catch (error) {
+      await refetch();
+      if (!isApiError(error) || error.code !== 'card_digits_mismatch') {
+        return getErrorText(error);
+      }
+      setDigitsProblem('mismatch');
+      setStep('digits');
+    }
+  }
+
+  // After a lost reply, the card list shows whether the activation went through.
+  const isActive = step === 'done' || card?.status === 'active';
+  if (isActive || remainingAttempts === 0) {
+    return (
+      <Screen
+        leading="none"
+        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      >
+        {isActive ? (
+          <ResultView
+            status="success"
+            title={t('cards.activation.successTitle')}
+            description={t('cards.activation.successDescription')}
+          />
+        ) : (
+          <ResultView
+            status="failure"
+            title={t('cards.activation.lockedTitle')}
+            description={t('errors.card_activation_locked')}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  if (step === 'pin') {
+    return (
+      <Screen
+        title={t('cards.activation.action')}
+        progress={1}
+        onLeadingPress={() => setStep('digits')}
+      >
+        <OfflineBanner />
+        <PinEntry onSubmit={submitPin} disabled={isOffline} />
+      </Screen>
+    );
+  }
+
+  const problemTexts = {
+    length: t('cards.activation.digitsLength'),
+    mismatch: t('cards.activation.mismatch', { count: remainingAttempts }),
+  };
+
+  return (
+    <Screen
+      title={t('cards.activation.action')}
+      progress={0.5}
+      heading={t('cards.activation.heading')}
+      description={t('cards.activation.description')}
+      footer={<Button label={t('common.continue')} onPress={submitDigits} />}
+    >
+      <OfflineBanner />
+      <TextField
+        label={t('cards.activation.digits')}
+        prefix="•••• •••• ••••"
+        value={last4}
+        onChangeText={changeDigits}
+        error={digitsProblem && problemTexts[digitsProblem]}
+        keyboardType="number-pad"
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={submitDigits}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,176 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useListCardsQuery } from '../../api/endpoints/cards';
+import { isOutcomeUnknown } from '../../api/errors';
+import type { Schema } from '../../api/types';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormat } from '../../hooks/useFormat';
+import { useHome } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/types';
+import { createUuid } from '../../utils/createUuid';
+import {
+  Banner,
+  Button,
+  DetailRow,
+  Divider,
+  ErrorState,
+  OfflineBanner,
+  Panel,
+  PaymentCard,
+  ResultView,
+  Screen,
+  SkeletonRows,
+} from '../common';
+import { findCardByType } from './cardRules';
+import { formatDeliveryAddress } from './formatCard';
+
+export function OrderCardReviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'OrderCardReview'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const getErrorText = useErrorMessage();
+  const isOffline = useIsOffline();
+  const { sendConfirmed } = useConfirmation();
+  const { home } = useHome();
+  const { data: cardList, error, refetch } = useListCardsQuery();
+  const [idempotencyKey] = useState(createUuid);
+  const [orderedCard, setOrderedCard] = useState<Schema<'Card'>>();
+  const [errorText, setErrorText] = useState<string>();
+  const [isOrdering, setIsOrdering] = useState(false);
+  const { address } = route.params;
+
+  async function handleOrder() {
+    setErrorText(undefined);
+    setIsOrdering(true);
+    try {
+      const outcome = await sendConfirmed<Schema<'Card'>>({
+        request: {
+          method: 'POST',
+          path: '/cards/physical',
+          body: { idempotencyKey, address },
+        },
+        reason: t('cards.prompts.order'),
+        invalidates: ['Card', 'Account', 'Transaction'],
+      });
+      if (outcome.status === 'sent') {
+        setOrderedCard(outcome.data);
+      }
+    } catch (orderError) {
+      await refetch();
+      setErrorText(
+        isOutcomeUnknown(orderError)
+          ? t('cards.order.unknownOutcome')
+          : getErrorText(orderError)
+      );
+    } finally {
+      setIsOrdering(false);
+    }
+  }
+
+  // After a lost reply, the card list shows whether the order went through.
+  const delivery = (orderedCard ?? findCardByType(cardList, 'physical'))
+    ?.delivery;
+  if (delivery) {
+    return (
+      <Screen
+        leading="none"
+        footer={
+          <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
+        }
+      >
+        <ResultView
+          status="success"
+          title={t('cards.order.successTitle')}
+          description={t('cards.order.successDescription', {
+            date: format.date(delivery.expectedBy),
+          })}
+        />
+      </Screen>
+    );
+  }
+
+  if (!cardList || !home) {
+    return (
+      <Screen title={t('cards.order.review')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
+      </Screen>
+    );
+  }
+
+  const { currency, physicalCardFeeMinor } = cardList;
+  const { balanceMinor } = home.account;
+  const balanceAfterMinor = balanceMinor - physicalCardFeeMinor;
+  const hasFunds = balanceAfterMinor >= 0;
+
+  return (
+    <Screen
+      title={t('cards.order.review')}
+      footer={
+        <>
+          {errorText && <Banner tone="danger" message={errorText} />}
+          {!hasFunds && (
+            <Banner
+              tone="danger"
+              title={t('errors.insufficient_funds')}
+              message={t('cards.order.shortfall', {
+                amount: format.money(-balanceAfterMinor, currency),
+              })}
+              action={{
+                label: t('cards.remedies.topUp'),
+                onPress: () => navigation.navigate('TopUp'),
+              }}
+            />
+          )}
+          <Button
+            variant="outgoing"
+            label={t('cards.order.confirm', {
+              fee: format.money(physicalCardFeeMinor, currency, {
+                trimZeroFraction: true,
+              }),
+            })}
+            onPress={handleOrder}
+            busy={isOrdering}
+            disabled={isOffline || !hasFunds}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      <View style={styles.preview} aria-hidden>
+        <PaymentCard variant="physical" holderName={cardList.holderName} />
+      </View>
+      <Panel>
+        <DetailRow
+          label={t('cards.order.deliverTo')}
+          value={formatDeliveryAddress(address)}
+        />
+        <DetailRow
+          label={t('cards.order.validity')}
+          value={t('cards.order.years', { years: cardList.validityYears })}
+        />
+        <Divider />
+        <DetailRow
+          label={t('cards.order.fee')}
+          value={format.money(physicalCardFeeMinor, currency)}
+        />
+        <DetailRow
+          label={t(hasFunds ? 'cards.order.balanceAfter' : 'cards.order.balance')}
+          value={format.money(
+            hasFunds ? balanceAfterMinor : balanceMinor,
+            currency
+          )}
+        />
+      </Panel>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: 'center', width: '72%' },
+});

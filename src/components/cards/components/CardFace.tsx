@@ -1,0 +1,133 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Truck from 'lucide-react-native/icons/truck';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, Text, View } from 'react-native';
+
+import type { Schema } from '../../../api/types';
+import { useReduceMotion } from '../../../hooks/useReduceMotion';
+import { cardPalettes, durationsMs, spacing, typography } from '../../../theme';
+import { type IconComponent, PaymentCard } from '../../common';
+
+type Variant = keyof typeof cardPalettes;
+
+export type DisplayedStatus = Schema<'CardStatus'> | 'notOrdered';
+
+/** A status without a variant keeps the design of its card type. */
+const STATUS_STYLES: Record<
+  DisplayedStatus,
+  { variant?: Variant; icon?: IconComponent }
+> = {
+  notOrdered: { icon: Plus },
+  ordered: { variant: 'inactive', icon: Clock },
+  shipped: { variant: 'inactive', icon: Truck },
+  inactive: { icon: Lock },
+  active: {},
+  frozen: { variant: 'frozen', icon: Snowflake },
+  lost: { variant: 'inactive', icon: ShieldAlert },
+  expired: { variant: 'inactive', icon: CalendarX },
+  cancelled: { variant: 'inactive', icon: Ban },
+};
+
+interface CardFaceProps {
+  type: Schema<'CardType'>;
+  /** Undefined for a physical card that has not been ordered. */
+  card?: Schema<'Card'>;
+  holderName: string;
+  details?: Schema<'CardDetails'>;
+}
+
+export function CardFace({ type, card, holderName, details }: CardFaceProps) {
+  const { t } = useTranslation();
+  const rotateY = useFlipRotation(details !== undefined);
+  const status = card?.status ?? 'notOrdered';
+  const { variant = type, icon } = STATUS_STYLES[status];
+
+  return (
+    <Animated.View style={{ transform: [{ perspective: 1000 }, { rotateY }] }}>
+      <PaymentCard
+        variant={variant}
+        label={t(`cards.types.${type}`)}
+        last4={card?.last4}
+        holderName={holderName}
+        expiry={card?.expiry}
+        status={
+          icon && !details
+            ? { icon, label: t(`cards.statuses.${status}`) }
+            : undefined
+        }
+      >
+        {details && <RevealedDetails details={details} variant={variant} />}
+      </PaymentCard>
+    </Animated.View>
+  );
+}
+
+/** Rotates the card in from its edge whenever `isRevealed` changes. */
+function useFlipRotation(isRevealed: boolean) {
+  const reduceMotion = useReduceMotion();
+  const [progress] = useState(() => new Animated.Value(Number(isRevealed)));
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: Number(isRevealed),
+      duration: reduceMotion ? 0 : durationsMs.long,
+      useNativeDriver: true,
+    }).start();
+  }, [isRevealed, progress, reduceMotion]);
+
+  return progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: isRevealed ? ['-90deg', '0deg'] : ['0deg', '90deg'],
+  });
+}
+
+interface RevealedDetailsProps {
+  details: Schema<'CardDetails'>;
+  variant: Variant;
+}
+
+function RevealedDetails({ details, variant }: RevealedDetailsProps) {
+  const { t } = useTranslation();
+  const color = { color: cardPalettes[variant].text };
+  const fields = [
+    { label: t('cards.details.expiry'), value: details.expiry },
+    { label: t('cards.details.cvv'), value: details.cvv },
+  ];
+
+  return (
+    <View style={styles.details}>
+      <Text
+        style={[styles.number, color]}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {details.number.replace(/(\d{4})(?=\d)/g, '$1 ')}
+      </Text>
+      <View style={styles.fields}>
+        {fields.map(({ label, value }) => (
+          <View key={label}>
+            <Text style={[typography.caption, color]} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+            <Text style={[typography.section, color]} maxFontSizeMultiplier={1.2}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm },
+  number: { ...typography.subtitle, fontVariant: ['tabular-nums'] },
+  fields: { flexDirection: 'row', gap: spacing.xxl },
+});

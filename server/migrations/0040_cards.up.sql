@@ -31,7 +31,7 @@ CREATE UNIQUE INDEX cards_one_live_per_type ON cards (account_id, type)
 CREATE INDEX cards_live_by_validity ON cards (valid_until)
     WHERE status NOT IN ('lost', 'expired', 'cancelled');
 CREATE INDEX cards_awaiting_production ON cards (id)
-    WHERE status = 'ordered' AND last4 = '';
+    WHERE last4 = '';
 CREATE INDEX cards_awaiting_closure ON cards (id)
     WHERE status IN ('lost', 'expired', 'cancelled') AND NOT is_closed_at_partner;
 
@@ -48,6 +48,7 @@ CREATE TABLE card_authorizations (
     merchant               text NOT NULL,
     merchant_category_code text NOT NULL,
     amount_minor           bigint NOT NULL CHECK (amount_minor > 0),
+    currency               text NOT NULL,
     original_amount_minor  bigint NOT NULL,
     original_currency      text NOT NULL,
     held_minor             bigint NOT NULL,

@@ -9,7 +9,6 @@ import (
 	"florin/server/internal/apperror"
 	"florin/server/internal/clock"
 	"florin/server/internal/ledger"
-	"florin/server/internal/notification"
 	"florin/server/internal/plan"
 )
 
@@ -118,7 +117,7 @@ func (u *paymentUpdate) authorizePayment() error {
 	if err != nil {
 		return err
 	}
-	u.queuePush(notification.TopicCardPayment, transaction)
+	u.queuePush(transaction)
 
 	authorization := u.authorization
 	authorization.Status, authorization.TransactionID = AuthorizationHeld, &transaction.ID
@@ -133,7 +132,7 @@ func (u *paymentUpdate) declinePayment(reason DeclineReason) error {
 		return err
 	}
 	u.hasChangedAccount = true
-	u.queuePush(notification.TopicCardPayment, transaction)
+	u.queuePush(transaction)
 
 	authorization := u.authorization
 	authorization.Status, authorization.DeclineReason, authorization.TransactionID = AuthorizationDeclined, reason, &transaction.ID

@@ -178,7 +178,14 @@ func (u *paymentUpdate) newSystemMovement(book ledger.Book, amountMinor int64) l
 	return ledger.SystemMovement{Book: book, Currency: u.account.Currency, AmountMinor: amountMinor}
 }
 
-func (u *paymentUpdate) queuePush(topic notification.Topic, transaction *ledger.Transaction) {
+func (u *paymentUpdate) queuePush(transaction *ledger.Transaction) {
+	topic := notification.TopicCardPayment
+	switch {
+	case transaction.AmountMinor > 0:
+		topic = notification.TopicCardRefund
+	case transaction.Kind == ledger.KindATM:
+		topic = notification.TopicCashWithdrawal
+	}
 	u.pushMessage = &notification.Message{
 		Topic: topic, TargetID: transaction.ID, Counterparty: transaction.Counterparty,
 		AmountMinor: u.payment.AmountMinor, IsDeclined: transaction.Status == ledger.StatusFailed,

@@ -154,12 +154,16 @@ func (s *Service) ProduceCard(ctx context.Context, id uuid.UUID) error {
 
 // MarkShipped records that a physical card has left the Issuer.
 func (s *Service) MarkShipped(ctx context.Context, accountID, id uuid.UUID) error {
+	var hasChanged bool
 	_, err := s.updateCard(ctx, accountID, id, func(card *Card, now time.Time) error {
-		if card.hasStatus(StatusOrdered) {
+		if hasChanged = card.hasStatus(StatusOrdered); hasChanged {
 			card.Status, card.ShippedAt = StatusShipped, &now
 		}
 		return card.checkType(TypePhysical)
 	})
+	if err == nil && hasChanged {
+		s.Notifications.Push(ctx, accountID, notification.Message{Topic: notification.TopicCardShipped})
+	}
 	return err
 }
 

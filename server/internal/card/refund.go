@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"florin/server/internal/ledger"
-	"florin/server/internal/notification"
 )
 
 // refund makes a refund event idempotent and ties its transaction to a payment.
@@ -49,7 +48,7 @@ func (s *Service) RefundPayment(ctx context.Context, refundID string, payment Pa
 		if err != nil {
 			return err
 		}
-		update.queuePush(notification.TopicMoneyReceived, transaction)
+		update.queuePush(transaction)
 		return update.linkRefunds()
 	})
 }

@@ -6,7 +6,6 @@ import (
 
 	"florin/server/internal/apperror"
 	"florin/server/internal/ledger"
-	"florin/server/internal/notification"
 )
 
 // holdDuration is how long a hold waits for its clearing.
@@ -54,7 +53,7 @@ func (u *paymentUpdate) settlePayment(heldMinor, paidFeeMinor int64) error {
 		transaction.FeeMinor = authorization.FeeMinor
 		authorization.TransactionID = &transaction.ID
 		entry.NewTransactions = []*ledger.Transaction{transaction}
-		u.queuePush(notification.TopicCardPayment, transaction)
+		u.queuePush(transaction)
 	} else if _, err := ledger.UpdateTransaction(u.tx, u.account, *authorization.TransactionID, u.completeTransaction); err != nil {
 		return err
 	}

@@ -375,21 +375,11 @@ components:
       description: Present while a physical card is ordered, shipped or inactive.
       required: [address, expectedBy, remainingActivationAttempts]
       properties:
-        address: { $ref: '#/components/schemas/DeliveryAddress' }
+        address: { $ref: '#/components/schemas/Address' }
         expectedBy: { type: string, format: date }
         shippedAt: { type: string, format: date-time }
         deliveredAt: { type: string, format: date-time }
         remainingActivationAttempts: { type: integer }
-    DeliveryAddress:
-      type: object
-      description: An address in the member's country of residence.
-      additionalProperties: false
-      required: [line1, postalCode, city]
-      properties:
-        line1: { type: string, pattern: '\S', maxLength: 100, example: 12 rue Oberkampf }
-        line2: { type: string, maxLength: 100 }
-        postalCode: { type: string, pattern: '\S', maxLength: 12, example: '75011' }
-        city: { type: string, pattern: '\S', maxLength: 100, example: Paris }
     CardList:
       type: object
       required: [cards, holderName, currency, physicalCardFeeMinor, validityYears, minimumLimitMinor, maximumLimitMinor, limitResetsAt]
@@ -410,7 +400,7 @@ components:
       required: [idempotencyKey, address]
       properties:
         idempotencyKey: { type: string, format: uuid }
-        address: { $ref: '#/components/schemas/DeliveryAddress' }
+        address: { $ref: '#/components/schemas/Address' }
     CardControlsChange:
       type: object
       additionalProperties: false

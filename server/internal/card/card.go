@@ -14,6 +14,7 @@ import (
 	"florin/server/internal/apperror"
 	"florin/server/internal/clock"
 	"florin/server/internal/database"
+	"florin/server/internal/user"
 )
 
 // The error codes of this package.
@@ -72,7 +73,7 @@ type Card struct {
 	Controls   `gorm:"embedded"`
 
 	IdempotencyKey         *uuid.UUID
-	DeliveryAddress        Address `gorm:"embedded;embeddedPrefix:delivery_"`
+	DeliveryAddress        user.Address `gorm:"embedded;embeddedPrefix:delivery_"`
 	ShippedAt              *time.Time
 	DeliveredAt            *time.Time
 	ActivatedAt            *time.Time

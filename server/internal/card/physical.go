@@ -28,14 +28,6 @@ const (
 	feeCounterparty = "Florin card"
 )
 
-// Address is a delivery address in the member's country of residence.
-type Address struct {
-	Line1      string `json:"line1"`
-	Line2      string `json:"line2"`
-	PostalCode string `json:"postalCode"`
-	City       string `json:"city"`
-}
-
 // EstimateDeliveryDay returns the UTC day by which a physical card should arrive.
 func (c *Card) EstimateDeliveryDay() time.Time {
 	if c.ShippedAt != nil {
@@ -46,10 +38,14 @@ func (c *Card) EstimateDeliveryDay() time.Time {
 
 // OrderPhysicalCard debits the fee and queues the card's production. The same idempotencyKey
 // and address return the first card.
-func (s *Service) OrderPhysicalCard(ctx context.Context, accountID, idempotencyKey uuid.UUID, address Address) (*Card, error) {
+func (s *Service) OrderPhysicalCard(ctx context.Context, accountID, idempotencyKey uuid.UUID, address user.Address) (*Card, error) {
+	address, err := user.NormalizeAddress(address)
+	if err != nil {
+		return nil, err
+	}
 	now := s.Clock.Now()
 	var card *Card
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		account, err := ledger.LockAccount(tx, accountID)
 		if err != nil {
 			return err
@@ -71,7 +67,7 @@ func (s *Service) OrderPhysicalCard(ctx context.Context, accountID, idempotencyK
 }
 
 // findOrder returns the card that was ordered with idempotencyKey, or nil.
-func findOrder(tx *gorm.DB, accountID, idempotencyKey uuid.UUID, address Address) (*Card, error) {
+func findOrder(tx *gorm.DB, accountID, idempotencyKey uuid.UUID, address user.Address) (*Card, error) {
 	var card Card
 	err := tx.Take(&card, "account_id = ? AND idempotency_key = ?", accountID, idempotencyKey).Error
 	switch {

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"florin/server/internal/user"
 )
 
 // UserData is the card part of a member's data export. Card payments are in the ledger's part.
@@ -15,17 +17,17 @@ type UserData struct {
 }
 
 type exportedCard struct {
-	ID                 uuid.UUID `json:"id"`
-	Type               Type      `json:"type"`
-	Status             Status    `json:"status"`
-	Last4              string    `json:"last4,omitempty"`
-	IssuedAt           string    `json:"issuedAt"`
-	ValidUntil         string    `json:"validUntil"`
-	LimitMonthlyMinor  int64     `json:"limitMonthlyMinor"`
-	OnlineEnabled      bool      `json:"onlineEnabled"`
-	ATMEnabled         bool      `json:"atmEnabled"`
-	ContactlessEnabled bool      `json:"contactlessEnabled"`
-	DeliveryAddress    Address   `json:"deliveryAddress,omitzero"`
+	ID                 uuid.UUID    `json:"id"`
+	Type               Type         `json:"type"`
+	Status             Status       `json:"status"`
+	Last4              string       `json:"last4,omitempty"`
+	IssuedAt           string       `json:"issuedAt"`
+	ValidUntil         string       `json:"validUntil"`
+	LimitMonthlyMinor  int64        `json:"limitMonthlyMinor"`
+	OnlineEnabled      bool         `json:"onlineEnabled"`
+	ATMEnabled         bool         `json:"atmEnabled"`
+	ContactlessEnabled bool         `json:"contactlessEnabled"`
+	DeliveryAddress    user.Address `json:"deliveryAddress,omitzero"`
 }
 
 type exportedChallenge struct {

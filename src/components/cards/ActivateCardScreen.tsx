@@ -68,6 +68,7 @@ export function ActivateCardScreen({
       setDigitsProblem('mismatch');
       setStep('digits');
     }
+    return undefined;
   }
 
   // After a lost reply, the card list shows whether the activation went through.

@@ -78,7 +78,9 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
     }
     const outcome = await sendConfirmed({
       request: { method: 'PATCH', path: `/cards/${card.id}`, body: change },
-      reason: t('cards.prompts.raiseLimit', { limit: formatAmount(limitMinor) }),
+      reason: t('cards.prompts.raiseLimit', {
+        limit: formatAmount(limitMinor),
+      }),
       invalidates: ['Card'],
     });
     return outcome.status === 'sent';

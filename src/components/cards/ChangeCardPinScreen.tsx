@@ -34,6 +34,7 @@ export function ChangeCardPinScreen({
     } catch (error) {
       return getErrorText(error);
     }
+    return undefined;
   }
 
   return (

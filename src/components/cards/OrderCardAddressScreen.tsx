@@ -10,7 +10,7 @@ import { Button, FormTextField, OfflineBanner, Screen } from '../common';
 const MAX_LINE_LENGTH = 100;
 const MAX_POSTAL_CODE_LENGTH = 12;
 
-type Address = Schema<'DeliveryAddress'>;
+type Address = Schema<'Address'>;
 
 export function OrderCardAddressScreen({
   navigation,
@@ -70,7 +70,10 @@ export function OrderCardAddressScreen({
             })
           }
           footer={
-            <Button label={t('common.continue')} onPress={() => handleSubmit()} />
+            <Button
+              label={t('common.continue')}
+              onPress={() => handleSubmit()}
+            />
           }
         >
           <OfflineBanner />

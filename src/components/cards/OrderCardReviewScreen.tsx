@@ -36,7 +36,7 @@ export function OrderCardReviewScreen({
   const format = useFormat();
   const getErrorText = useErrorMessage();
   const isOffline = useIsOffline();
-  const { sendConfirmed } = useConfirmation();
+  const { sendConfirmed, biometricIcon } = useConfirmation();
   const { home } = useHome();
   const { data: cardList, error, refetch } = useListCardsQuery();
   const [idempotencyKey] = useState(createUuid);
@@ -81,7 +81,10 @@ export function OrderCardReviewScreen({
       <Screen
         leading="none"
         footer={
-          <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.popToTop()}
+          />
         }
       >
         <ResultView
@@ -98,7 +101,11 @@ export function OrderCardReviewScreen({
   if (!cardList || !home) {
     return (
       <Screen title={t('cards.order.review')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonRows />
+        )}
       </Screen>
     );
   }
@@ -129,6 +136,7 @@ export function OrderCardReviewScreen({
           )}
           <Button
             variant="outgoing"
+            icon={biometricIcon}
             label={t('cards.order.confirm', {
               fee: format.money(physicalCardFeeMinor, currency, {
                 trimZeroFraction: true,
@@ -160,7 +168,9 @@ export function OrderCardReviewScreen({
           value={format.money(physicalCardFeeMinor, currency)}
         />
         <DetailRow
-          label={t(hasFunds ? 'cards.order.balanceAfter' : 'cards.order.balance')}
+          label={t(
+            hasFunds ? 'cards.order.balanceAfter' : 'cards.order.balance'
+          )}
           value={format.money(
             hasFunds ? balanceAfterMinor : balanceMinor,
             currency

@@ -16,6 +16,6 @@ export function formatDeliveryAddress({
   line2,
   postalCode,
   city,
-}: Schema<'DeliveryAddress'>): string {
+}: Schema<'Address'>): string {
   return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join(', ');
 }

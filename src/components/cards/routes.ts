@@ -11,7 +11,7 @@ import { ThreeDSecureScreen } from './ThreeDSecureScreen';
 export type CardsRouteParams = {
   CardLimit: { cardId: string };
   OrderCardAddress: undefined;
-  OrderCardReview: { address: Schema<'DeliveryAddress'> };
+  OrderCardReview: { address: Schema<'Address'> };
   ActivateCard: { cardId: string };
   ChangeCardPin: { cardId: string };
   ThreeDSecure: { challengeId: string };

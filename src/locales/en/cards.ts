@@ -16,7 +16,8 @@ export const cards = {
     cancelled: 'Cancelled',
   },
   notices: {
-    frozen: 'New payments are declined until you unfreeze this card. Refunds still arrive.',
+    frozen:
+      'New payments are declined until you unfreeze this card. Refunds still arrive.',
     lost: 'This card is blocked for good. Refunds to it still reach your account.',
     expired: 'This card expired on {{date}}. Get a new one to keep paying.',
     cancelled: 'This card was cancelled because your account is closing.',
@@ -88,7 +89,8 @@ export const cards = {
     action: 'Replace card',
     subtitle: 'A new number, free and instant',
     title: 'Replace your virtual card?',
-    message: 'The current number stops working at once, so update it wherever you saved it. Your limit and settings carry over.',
+    message:
+      'The current number stops working at once, so update it wherever you saved it. Your limit and settings carry over.',
     confirm: 'Get a new card',
   },
   lost: {
@@ -122,9 +124,11 @@ export const cards = {
     balanceAfter: 'Balance after',
     shortfall: 'Add {{amount}} to order this card.',
     confirm: 'Order for {{fee}}',
-    unknownOutcome: 'We couldn’t confirm your order. You can try again: you will never be charged twice.',
+    unknownOutcome:
+      'We couldn’t confirm your order. You can try again: you will never be charged twice.',
     successTitle: 'Your card is ordered',
-    successDescription: 'It should arrive by {{date}}. You can follow it in Cards.',
+    successDescription:
+      'It should arrive by {{date}}. You can follow it in Cards.',
   },
   delivery: {
     expectedBy: 'Expected by {{date}}',
@@ -157,7 +161,8 @@ export const cards = {
     originalAmount: 'Merchant’s price',
     card: 'Card',
     time: 'Time',
-    warning: 'Approve only a payment that you started.\nFlorin will never call to ask you to.',
+    warning:
+      'Approve only a payment that you started.\nFlorin will never call to ask you to.',
     approve: 'Approve',
     decline: 'Decline',
     waiting: 'A payment to {{merchant}} is waiting for your approval.',
@@ -165,9 +170,11 @@ export const cards = {
     approvedTitle: 'Payment approved',
     approvedDescription: 'Go back to {{merchant}} to finish your purchase.',
     declinedTitle: 'Payment declined',
-    declinedDescription: 'Nothing was paid to {{merchant}}. If it wasn’t you, someone may have your card details.',
+    declinedDescription:
+      'Nothing was paid to {{merchant}}. If it wasn’t you, someone may have your card details.',
     expiredTitle: 'Request expired',
-    expiredDescription: 'The payment was declined and nothing was taken. To pay {{merchant}}, start again at their checkout.',
+    expiredDescription:
+      'The payment was declined and nothing was taken. To pay {{merchant}}, start again at their checkout.',
     viewDetails: 'View details',
   },
   channels: {
@@ -185,25 +192,31 @@ export const cards = {
     refundOf: 'Refund of',
     viewPurchase: 'View purchase',
     holdTitle: 'This amount is on hold',
-    holdMessage: 'If the merchant hasn’t collected it by {{date}}, it returns to your balance.',
+    holdMessage:
+      'If the merchant hasn’t collected it by {{date}}, it returns to your balance.',
     released: 'The hold was released and the money is back in your balance.',
     nothingTaken: 'Nothing was taken',
   },
   declineReasons: {
-    account_frozen: 'Your account was frozen. Contact us from Help in Settings.',
+    account_frozen:
+      'Your account was frozen. Contact us from Help in Settings.',
     account_closed: 'Your account was closing, so its cards no longer work.',
     card_inactive: 'This card had not been activated yet.',
     card_frozen: 'This card was frozen.',
     card_lost: 'This card had been reported lost.',
     card_expired: 'This card had expired.',
-    card_cancelled: 'This card had been replaced. Give the merchant your new card details.',
+    card_cancelled:
+      'This card had been replaced. Give the merchant your new card details.',
     online_disabled: 'Online payments were turned off for this card.',
     atm_disabled: 'ATM withdrawals were turned off for this card.',
     contactless_disabled: 'Contactless was turned off for this card.',
-    card_limit_exceeded: 'This payment would have passed the card’s monthly limit.',
+    card_limit_exceeded:
+      'This payment would have passed the card’s monthly limit.',
     insufficient_funds: 'Your balance didn’t cover this payment.',
-    challenge_declined: 'You declined this payment. If it wasn’t you, someone may have your card details.',
-    challenge_expired: 'This payment wasn’t approved in time. If it was you, pay again at the merchant’s checkout.',
+    challenge_declined:
+      'You declined this payment. If it wasn’t you, someone may have your card details.',
+    challenge_expired:
+      'This payment wasn’t approved in time. If it was you, pay again at the merchant’s checkout.',
     merchant_cancelled: 'The merchant cancelled this payment.',
   },
   remedies: {

@@ -18,10 +18,13 @@ export const cards: typeof english = {
     cancelled: 'Résiliée',
   },
   notices: {
-    frozen: 'Les nouveaux paiements sont refusés tant que cette carte est gelée. Les remboursements arrivent toujours.',
+    frozen:
+      'Les nouveaux paiements sont refusés tant que cette carte est gelée. Les remboursements arrivent toujours.',
     lost: 'Cette carte est bloquée définitivement. Ses remboursements arrivent toujours sur votre compte.',
-    expired: 'Cette carte a expiré le {{date}}. Obtenez-en une nouvelle pour continuer à payer.',
-    cancelled: 'Cette carte a été résiliée, car votre compte est en cours de clôture.',
+    expired:
+      'Cette carte a expiré le {{date}}. Obtenez-en une nouvelle pour continuer à payer.',
+    cancelled:
+      'Cette carte a été résiliée, car votre compte est en cours de clôture.',
   },
   actions: {
     showDetails: 'Afficher',
@@ -90,27 +93,39 @@ export const cards: typeof english = {
     action: 'Remplacer la carte',
     subtitle: 'Nouveau numéro gratuit et immédiat',
     title: 'Remplacer votre carte virtuelle\u00a0?',
-    message: 'Le numéro actuel cesse aussitôt de fonctionner\u00a0: mettez-le à jour partout où il est enregistré. Votre plafond et vos réglages sont conservés.',
+    message:
+      'Le numéro actuel cesse aussitôt de fonctionner\u00a0: mettez-le à jour partout où il est enregistré. Votre plafond et vos réglages sont conservés.',
     confirm: 'Obtenir une nouvelle carte',
   },
   lost: {
     action: 'Faire opposition',
     subtitle: 'Perdue, volée ou jamais reçue',
     title: 'Bloquer définitivement cette carte\u00a0?',
-    message: 'L’opposition est gratuite et définitive. Une nouvelle carte coûte {{fee}}.',
+    message:
+      'L’opposition est gratuite et définitive. Une nouvelle carte coûte {{fee}}.',
     freezeHint: 'Si vous pensez la retrouver, gelez-la plutôt.',
     confirm: 'Bloquer la carte',
   },
   benefits: {
-    shops: { title: 'Payez en magasin', subtitle: 'Sans contact ou avec code PIN' },
-    cash: { title: 'Retirez des espèces', subtitle: 'Chez vous et à l’étranger' },
-    noAnnualFee: { title: 'Sans cotisation annuelle', subtitle: 'Quelle que soit votre offre' },
+    shops: {
+      title: 'Payez en magasin',
+      subtitle: 'Sans contact ou avec code PIN',
+    },
+    cash: {
+      title: 'Retirez des espèces',
+      subtitle: 'Chez vous et à l’étranger',
+    },
+    noAnnualFee: {
+      title: 'Sans cotisation annuelle',
+      subtitle: 'Quelle que soit votre offre',
+    },
   },
   order: {
     action: 'Commander une carte physique',
     terms: '{{fee}} une fois · valable {{years}} ans',
     addressHeading: 'Où l’envoyer\u00a0?',
-    addressDescription: 'Nous livrons dans votre pays de résidence\u00a0: {{country}}.',
+    addressDescription:
+      'Nous livrons dans votre pays de résidence\u00a0: {{country}}.',
     line1: 'Adresse',
     line2: 'Complément (facultatif)',
     postalCode: 'Code postal',
@@ -124,9 +139,11 @@ export const cards: typeof english = {
     balanceAfter: 'Solde après',
     shortfall: 'Ajoutez {{amount}} pour commander cette carte.',
     confirm: 'Commander pour {{fee}}',
-    unknownOutcome: 'Nous n’avons pas pu confirmer votre commande. Vous pouvez réessayer\u00a0: elle ne sera jamais facturée deux fois.',
+    unknownOutcome:
+      'Nous n’avons pas pu confirmer votre commande. Vous pouvez réessayer\u00a0: elle ne sera jamais facturée deux fois.',
     successTitle: 'Votre carte est commandée',
-    successDescription: 'Elle devrait arriver d’ici le {{date}}. Suivez-la dans Cartes.',
+    successDescription:
+      'Elle devrait arriver d’ici le {{date}}. Suivez-la dans Cartes.',
   },
   delivery: {
     expectedBy: 'Prévue d’ici le {{date}}',
@@ -140,8 +157,10 @@ export const cards: typeof english = {
     description: 'Saisissez les 4 derniers chiffres du numéro qui y figure.',
     digits: '4 derniers chiffres',
     digitsLength: 'Saisissez les 4 chiffres.',
-    mismatch_one: 'Ces chiffres ne sont pas ceux de votre carte. Il reste 1 essai.',
-    mismatch_other: 'Ces chiffres ne sont pas ceux de votre carte. Il reste {{count}} essais.',
+    mismatch_one:
+      'Ces chiffres ne sont pas ceux de votre carte. Il reste 1 essai.',
+    mismatch_other:
+      'Ces chiffres ne sont pas ceux de votre carte. Il reste {{count}} essais.',
     successTitle: 'Votre carte est active',
     successDescription: 'Vous pouvez payer en magasin et retirer des espèces.',
     lockedTitle: 'Cette carte ne peut plus être activée',
@@ -159,17 +178,21 @@ export const cards: typeof english = {
     originalAmount: 'Prix d’origine',
     card: 'Carte',
     time: 'Heure',
-    warning: 'Ne validez qu’un paiement que vous avez lancé. Florin ne vous le demandera jamais par téléphone.',
+    warning:
+      'Ne validez qu’un paiement que vous avez lancé. Florin ne vous le demandera jamais par téléphone.',
     approve: 'Valider',
     decline: 'Refuser',
     waiting: 'Un paiement à {{merchant}} attend votre validation.',
     review: 'Voir le paiement',
     approvedTitle: 'Paiement validé',
-    approvedDescription: 'Retournez chez {{merchant}} pour terminer votre achat.',
+    approvedDescription:
+      'Retournez chez {{merchant}} pour terminer votre achat.',
     declinedTitle: 'Paiement refusé',
-    declinedDescription: 'Rien n’a été payé à {{merchant}}. Si ce n’était pas vous, quelqu’un a peut-être vos numéros de carte.',
+    declinedDescription:
+      'Rien n’a été payé à {{merchant}}. Si ce n’était pas vous, quelqu’un a peut-être vos numéros de carte.',
     expiredTitle: 'Demande expirée',
-    expiredDescription: 'Le paiement a été refusé et rien n’a été débité. Pour payer {{merchant}}, recommencez votre achat.',
+    expiredDescription:
+      'Le paiement a été refusé et rien n’a été débité. Pour payer {{merchant}}, recommencez votre achat.',
     viewDetails: 'Voir le détail',
   },
   channels: {
@@ -187,25 +210,34 @@ export const cards: typeof english = {
     refundOf: 'Origine',
     viewPurchase: 'Voir l’achat',
     holdTitle: 'Ce montant est réservé',
-    holdMessage: 'Si le commerçant ne l’a pas encaissé d’ici le {{date}}, il revient sur votre solde.',
-    released: 'La réservation est levée et l’argent est revenu sur votre solde.',
+    holdMessage:
+      'Si le commerçant ne l’a pas encaissé d’ici le {{date}}, il revient sur votre solde.',
+    released:
+      'La réservation est levée et l’argent est revenu sur votre solde.',
     nothingTaken: 'Rien n’a été débité',
   },
   declineReasons: {
-    account_frozen: 'Votre compte était gelé. Contactez-nous depuis l’aide, dans les réglages.',
-    account_closed: 'Votre compte était en cours de clôture\u00a0: ses cartes ne fonctionnent plus.',
+    account_frozen:
+      'Votre compte était gelé. Contactez-nous depuis l’aide, dans les réglages.',
+    account_closed:
+      'Votre compte était en cours de clôture\u00a0: ses cartes ne fonctionnent plus.',
     card_inactive: 'Cette carte n’était pas encore activée.',
     card_frozen: 'Cette carte était gelée.',
     card_lost: 'Cette carte était déclarée perdue.',
     card_expired: 'Cette carte avait expiré.',
-    card_cancelled: 'Cette carte avait été remplacée. Donnez votre nouveau numéro au commerçant.',
-    online_disabled: 'Les paiements en ligne étaient désactivés pour cette carte.',
+    card_cancelled:
+      'Cette carte avait été remplacée. Donnez votre nouveau numéro au commerçant.',
+    online_disabled:
+      'Les paiements en ligne étaient désactivés pour cette carte.',
     atm_disabled: 'Les retraits étaient désactivés pour cette carte.',
     contactless_disabled: 'Le sans contact était désactivé pour cette carte.',
-    card_limit_exceeded: 'Ce paiement aurait dépassé le plafond mensuel de la carte.',
+    card_limit_exceeded:
+      'Ce paiement aurait dépassé le plafond mensuel de la carte.',
     insufficient_funds: 'Votre solde ne couvrait pas ce paiement.',
-    challenge_declined: 'Vous avez refusé ce paiement. Si ce n’était pas vous, quelqu’un a peut-être vos numéros de carte.',
-    challenge_expired: 'Ce paiement n’a pas été validé à temps. Si c’était vous, recommencez votre achat.',
+    challenge_declined:
+      'Vous avez refusé ce paiement. Si ce n’était pas vous, quelqu’un a peut-être vos numéros de carte.',
+    challenge_expired:
+      'Ce paiement n’a pas été validé à temps. Si c’était vous, recommencez votre achat.',
     merchant_cancelled: 'Le commerçant a annulé ce paiement.',
   },
   remedies: {

@@ -113,10 +113,16 @@ function RevealedDetails({ details, variant }: RevealedDetailsProps) {
       <View style={styles.fields}>
         {fields.map(({ label, value }) => (
           <View key={label}>
-            <Text style={[typography.caption, color]} maxFontSizeMultiplier={1.2}>
+            <Text
+              style={[typography.caption, color]}
+              maxFontSizeMultiplier={1.2}
+            >
               {label}
             </Text>
-            <Text style={[typography.section, color]} maxFontSizeMultiplier={1.2}>
+            <Text
+              style={[typography.section, color]}
+              maxFontSizeMultiplier={1.2}
+            >
               {value}
             </Text>
           </View>

@@ -46,7 +46,11 @@ export function CardOptions({ card, cardList, reveal }: CardOptionsProps) {
   }
   if (card.delivery) {
     return (
-      <DeliveryOptions card={card} cardList={cardList} delivery={card.delivery} />
+      <DeliveryOptions
+        card={card}
+        cardList={cardList}
+        delivery={card.delivery}
+      />
     );
   }
   if (isCardInUse(card)) {
@@ -125,7 +129,9 @@ function DeliveryOptions({
         <Button
           label={t('cards.activation.action')}
           variant={card.status === 'inactive' ? 'primary' : 'secondary'}
-          onPress={() => navigation.navigate('ActivateCard', { cardId: card.id })}
+          onPress={() =>
+            navigation.navigate('ActivateCard', { cardId: card.id })
+          }
           disabled={isOffline}
         />
       )}

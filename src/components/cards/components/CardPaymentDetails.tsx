@@ -22,7 +22,11 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
   const getErrorText = useErrorMessage();
   const { id, kind, status, currency, refundedTransactionId } = transaction;
   const isCardPayment = kind === 'card' || kind === 'atm';
-  const { currentData: payment, error, refetch } = useGetCardPaymentQuery(id, {
+  const {
+    currentData: payment,
+    error,
+    refetch,
+  } = useGetCardPaymentQuery(id, {
     skip: !isCardPayment,
   });
 
@@ -46,7 +50,10 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
   return (
     <>
       {payment.declineReason && (
-        <DeclineNotice reason={payment.declineReason} cardId={payment.card.id} />
+        <DeclineNotice
+          reason={payment.declineReason}
+          cardId={payment.card.id}
+        />
       )}
       {payment.holdReleasesAt && (
         <Banner
@@ -57,10 +64,14 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
           })}
         />
       )}
-      {status === 'reversed' && <Banner message={t('cards.payment.released')} />}
+      {status === 'reversed' && (
+        <Banner message={t('cards.payment.released')} />
+      )}
       <Panel>
         <DetailRow
-          label={t(isRefund ? 'cards.payment.refundedTo' : 'cards.payment.paidWith')}
+          label={t(
+            isRefund ? 'cards.payment.refundedTo' : 'cards.payment.paidWith'
+          )}
           value={formatCardName(t, payment.card)}
         />
         {payment.channel && (

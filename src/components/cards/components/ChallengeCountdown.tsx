@@ -44,7 +44,9 @@ export function ChallengeCountdown({
         color={isEnding ? 'warning' : 'textMuted'}
         tabular
       >
-        {t('cards.challenge.expiresIn', { time: formatCountdown(remainingSec) })}
+        {t('cards.challenge.expiresIn', {
+          time: formatCountdown(remainingSec),
+        })}
       </AppText>
     </View>
   );

@@ -1,4 +1,3 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +40,7 @@ export function ChallengeRequest({
   const format = useFormat();
   const getErrorText = useErrorMessage();
   const isOffline = useIsOffline();
-  const { sendConfirmed } = useConfirmation();
+  const { sendConfirmed, biometricIcon } = useConfirmation();
   const [declineChallenge] = useDeclineChallengeMutation();
   const [runningDecision, setRunningDecision] = useState<Decision>();
   const [errorText, setErrorText] = useState<string>();
@@ -86,7 +85,7 @@ export function ChallengeRequest({
           {errorText && <Banner tone="danger" message={errorText} />}
           <Button
             variant="positive"
-            icon={ShieldCheck}
+            icon={biometricIcon}
             label={t('cards.challenge.approve')}
             onPress={() => sendDecision('approve')}
             busy={runningDecision === 'approve'}

@@ -53,7 +53,10 @@ export function DeclineNotice({ reason, cardId }: DeclineNoticeProps) {
         );
       case 'card_frozen':
         return card?.status === 'frozen'
-          ? { label: t('cards.remedies.unfreeze'), onPress: commands.unfreezeCard }
+          ? {
+              label: t('cards.remedies.unfreeze'),
+              onPress: commands.unfreezeCard,
+            }
           : undefined;
       case 'challenge_declined':
       case 'challenge_expired':

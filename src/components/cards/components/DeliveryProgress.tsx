@@ -62,7 +62,9 @@ export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
                 {t(`cards.delivery.steps.${step}`)}
               </AppText>
               <AppText variant="caption" color="textMuted" align="center">
-                {date ? format.shortDate(date) : !isDone && t('cards.delivery.toCome')}
+                {date
+                  ? format.shortDate(date)
+                  : !isDone && t('cards.delivery.toCome')}
               </AppText>
             </View>
           );
@@ -71,7 +73,11 @@ export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
       <Divider />
       <View style={styles.address}>
         <Icon icon={MapPin} color="textMuted" />
-        <AppText variant="secondary" color="textMuted" style={styles.addressText}>
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          style={styles.addressText}
+        >
           {formatDeliveryAddress(delivery.address)}
         </AppText>
       </View>

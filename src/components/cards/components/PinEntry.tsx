@@ -46,7 +46,12 @@ export function PinEntry({ onSubmit, disabled }: PinEntryProps) {
     <>
       <View style={styles.prompt}>
         <IconBadge icon={KeyRound} color="accent" size={56} />
-        <AppText variant="subtitle" align="center" role="heading" aria-live="polite">
+        <AppText
+          variant="subtitle"
+          align="center"
+          role="heading"
+          aria-live="polite"
+        >
           {t(isRepeating ? 'cards.pin.repeat' : 'cards.pin.choose')}
         </AppText>
         <CodeDots

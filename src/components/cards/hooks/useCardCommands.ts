@@ -41,10 +41,7 @@ export function useCardCommands(cardId: string) {
     }
   }
 
-  async function sendProtected(
-    request: ApiRequest,
-    reason: string
-  ) {
+  async function sendProtected(request: ApiRequest, reason: string) {
     const outcome = await sendConfirmed<Schema<'Card'>>({
       request,
       reason,

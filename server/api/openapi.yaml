@@ -1861,7 +1861,7 @@ components:
       description: Present while a physical card is ordered, shipped or inactive.
       required: [ address, expectedBy, remainingActivationAttempts ]
       properties:
-        address: { $ref: '#/components/schemas/Address' }
+        address: { $ref: '#/components/schemas/HomeAddress' }
         expectedBy: { type: string, format: date }
         shippedAt: { type: string, format: date-time }
         deliveredAt: { type: string, format: date-time }
@@ -1886,7 +1886,7 @@ components:
       required: [ idempotencyKey, address ]
       properties:
         idempotencyKey: { type: string, format: uuid }
-        address: { $ref: '#/components/schemas/Address' }
+        address: { $ref: '#/components/schemas/HomeAddress' }
     CardControlsChange:
       type: object
       additionalProperties: false

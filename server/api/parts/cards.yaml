@@ -375,7 +375,7 @@ components:
       description: Present while a physical card is ordered, shipped or inactive.
       required: [address, expectedBy, remainingActivationAttempts]
       properties:
-        address: { $ref: '#/components/schemas/Address' }
+        address: { $ref: '#/components/schemas/HomeAddress' }
         expectedBy: { type: string, format: date }
         shippedAt: { type: string, format: date-time }
         deliveredAt: { type: string, format: date-time }
@@ -400,7 +400,7 @@ components:
       required: [idempotencyKey, address]
       properties:
         idempotencyKey: { type: string, format: uuid }
-        address: { $ref: '#/components/schemas/Address' }
+        address: { $ref: '#/components/schemas/HomeAddress' }
     CardControlsChange:
       type: object
       additionalProperties: false

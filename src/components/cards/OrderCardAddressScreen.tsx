@@ -10,7 +10,7 @@ import { Button, FormTextField, OfflineBanner, Screen } from '../common';
 const MAX_LINE_LENGTH = 100;
 const MAX_POSTAL_CODE_LENGTH = 12;
 
-type Address = Schema<'Address'>;
+type Address = Schema<'HomeAddress'>;
 
 export function OrderCardAddressScreen({
   navigation,

@@ -16,6 +16,6 @@ export function formatDeliveryAddress({
   line2,
   postalCode,
   city,
-}: Schema<'Address'>): string {
+}: Schema<'HomeAddress'>): string {
   return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join(', ');
 }

@@ -11,7 +11,7 @@ import { ThreeDSecureScreen } from './ThreeDSecureScreen';
 export type CardsRouteParams = {
   CardLimit: { cardId: string };
   OrderCardAddress: undefined;
-  OrderCardReview: { address: Schema<'Address'> };
+  OrderCardReview: { address: Schema<'HomeAddress'> };
   ActivateCard: { cardId: string };
   ChangeCardPin: { cardId: string };
   ThreeDSecure: { challengeId: string };

@@ -1,9 +1,6 @@
-/**
- * @format
- */
+import Config from 'react-native-config';
+import { parseReleaseApiUrl } from './src/services/native/apiUrl';
+import { createNativeServices } from './src/services/native/createNativeServices';
+import { registerApp } from './src/services/native/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativeServices(parseReleaseApiUrl(Config.API_URL)));

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../../src/App';
+import { AppRoot } from '../../src/AppRoot';
 import { PhoneSafeArea } from '../PhoneSafeArea';
 import { createBrowserDevice } from './browserDevice';
 import { createPreviewServices } from './createPreviewServices';
@@ -10,7 +10,7 @@ export function renderPhone(): void {
 
   createRoot(document.getElementById('root')!).render(
     <PhoneSafeArea>
-      <App services={createPreviewServices(device)} />
+      <AppRoot services={createPreviewServices(device)} />
     </PhoneSafeArea>
   );
 }

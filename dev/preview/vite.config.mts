@@ -7,6 +7,9 @@ const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 const FLOW_PACKAGE_PATTERN =
   /node_modules\/react-native-(confetti-cannon|qrcode-svg)\/.*\.js(\?|$)/;
 
+// Skia requires it only to resolve Metro's numeric assets, which the app has none of.
+const external = ['react-native/Libraries/Image/AssetRegistry'];
+
 // Libraries keep their browser implementations in .web files.
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const webExtensions = [
@@ -42,11 +45,12 @@ export default defineConfig(({ command }) => ({
     __DEV__: JSON.stringify(command === 'serve'),
   },
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: webExtensions,
   },
   optimizeDeps: {
     rolldownOptions: {
+      external,
       plugins: [compileFlowPackages()],
       resolve: { extensions: webExtensions },
     },
@@ -60,6 +64,7 @@ export default defineConfig(({ command }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      external,
       input: ['index.html', 'phone.html'].map((page) =>
         resolve(import.meta.dirname, page)
       ),

@@ -6,12 +6,14 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { App } from '../../src/App';
 import { AppProviders } from '../../src/AppProviders';
 import { OverlayProvider } from '../../src/components/common';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { AppRouteParams } from '../../src/navigation/types';
+import { useAppDispatch } from '../../src/store/hooks';
+import { appUnlocked } from '../../src/store/lockSlice';
 import { PhoneSafeArea } from '../PhoneSafeArea';
 import { buildSignedInDevice, TEST_SECURITY_CODE } from '../seedDevice';
 import {
@@ -40,7 +42,15 @@ function storeSession({ credentialStore, storage }: TestEnvironment) {
   );
 }
 
-/** Renders one component, without the app's navigator, for a signed-in user. */
+function Unlocked({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  useLayoutEffect(() => {
+    dispatch(appUnlocked());
+  }, [dispatch]);
+  return children;
+}
+
+/** Renders one component, without the app's navigator, in an unlocked session. */
 export async function renderWithServices(
   element: ReactElement,
   options?: TestEnvironmentOptions
@@ -52,9 +62,10 @@ export async function renderWithServices(
     return (
       <PhoneSafeArea>
         <AppProviders services={environment.services}>
+          <Unlocked>
           <NavigationContainer>
             <OverlayProvider>{children}</OverlayProvider>
-          </NavigationContainer>
+          </NavigationContainer></Unlocked>
         </AppProviders>
       </PhoneSafeArea>
     );

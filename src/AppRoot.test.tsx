@@ -6,7 +6,9 @@ import { AppRoot } from './AppRoot';
 function renderWithKeychainFailure() {
   const environment = createTestEnvironment();
   const error = new Error('keychain unavailable');
-  jest.spyOn(environment.credentialStore, 'getItem').mockRejectedValueOnce(error);
+  jest
+    .spyOn(environment.credentialStore, 'getItem')
+    .mockRejectedValueOnce(error);
   jest.spyOn(console, 'error').mockImplementation();
   render(<AppRoot services={environment.services} />, {
     wrapper: PhoneSafeArea,

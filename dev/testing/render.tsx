@@ -63,9 +63,10 @@ export async function renderWithServices(
       <PhoneSafeArea>
         <AppProviders services={environment.services}>
           <Unlocked>
-          <NavigationContainer>
-            <OverlayProvider>{children}</OverlayProvider>
-          </NavigationContainer></Unlocked>
+            <NavigationContainer>
+              <OverlayProvider>{children}</OverlayProvider>
+            </NavigationContainer>
+          </Unlocked>
         </AppProviders>
       </PhoneSafeArea>
     );

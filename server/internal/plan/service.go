@@ -34,11 +34,7 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt s
 	if err := s.Limiter.Allow(ctx, "receipt:"+userID.String(), maxReceiptsPerHour, time.Hour); err != nil {
 		return err
 	}
-	account, err := ledger.GetAccount(s.DB.WithContext(ctx), userID)
-	if err != nil {
-		return err
-	}
-	if err := account.CheckCanReceive(); err != nil {
+	if _, err := ledger.GetAccount(s.DB.WithContext(ctx), userID); err != nil {
 		return err
 	}
 	return s.applyReceipt(ctx, userID, receipt)
@@ -73,6 +69,6 @@ func (s *Service) applyReceipt(ctx context.Context, userID uuid.UUID, receipt st
 	if err != nil {
 		return err
 	}
-	s.Notifications.Publish(ctx, userID, notification.Event{Type: notification.EventAccountChanged})
+	s.Notifications.Publish(ctx, userID, notification.Event{Type: notification.EventUserChanged})
 	return nil
 }

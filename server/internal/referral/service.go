@@ -40,6 +40,6 @@ func (s *Service) AttachCode(ctx context.Context, inviteeID uuid.UUID, code stri
 // NotifyInviter refreshes the inviter's open app. Call it after the transaction of Qualify has committed.
 func (s *Service) NotifyInviter(ctx context.Context, outcome Outcome) {
 	if outcome.InviterID != uuid.Nil {
-		s.Notifications.Publish(ctx, outcome.InviterID, notification.Event{Type: notification.EventAccountChanged})
+		s.Notifications.Publish(ctx, outcome.InviterID, notification.Event{Type: notification.EventUserChanged})
 	}
 }

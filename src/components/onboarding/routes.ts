@@ -1,4 +1,10 @@
 import type { ScreenMap } from '../../navigation/types';
+import { SetAppLockScreen } from '../lock/SetAppLockScreen';
+import { IdentityCheckScreen } from './IdentityCheckScreen';
+import { IdentityStatusScreen } from './IdentityStatusScreen';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+import { WelcomeScreen } from './WelcomeScreen';
 
 export type OnboardingRouteParams = {
   Welcome: undefined;
@@ -9,6 +15,14 @@ export type OnboardingRouteParams = {
   SetAppLock: undefined;
 };
 
-export const signedOutScreens: ScreenMap = {};
+export const signedOutScreens: ScreenMap = {
+  Welcome: WelcomeScreen,
+  SignUp: SignUpScreen,
+  SignIn: SignInScreen,
+};
 
-export const prospectScreens: ScreenMap = {};
+export const prospectScreens: ScreenMap = {
+  IdentityStatus: IdentityStatusScreen,
+  IdentityCheck: IdentityCheckScreen,
+  SetAppLock: SetAppLockScreen,
+};

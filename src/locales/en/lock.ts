@@ -1,6 +1,7 @@
 export const lock = {
   enterCode: 'Enter your code',
   useCode: 'Use my code',
+  restrictedUntil: '{{message}}. Available again on {{time}}.',
   unlockPrompt: 'Unlock Florin',
   unlockWith: {
     face: 'Unlock with your face',

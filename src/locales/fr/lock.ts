@@ -3,6 +3,7 @@ import type { lock as english } from '../en/lock';
 export const lock: typeof english = {
   enterCode: 'Saisissez votre code',
   useCode: 'Utiliser mon code',
+  restrictedUntil: '{{message}}. De nouveau disponible le {{time}}.',
   unlockPrompt: 'Déverrouiller Florin',
   unlockWith: {
     face: 'Déverrouiller avec le visage',

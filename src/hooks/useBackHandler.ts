@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Gives Android's back button to `onBack`, ahead of the navigator, while the caller is mounted. */
 export function useBackHandler(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

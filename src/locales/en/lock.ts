@@ -39,6 +39,7 @@ export const lock = {
     description:
       'Open Florin and confirm payments without typing. Your code always works too.',
     accept: 'Turn on',
+    failed: "That didn't work. Try again, or turn it on later in Settings.",
     decline: 'Not now',
   },
   settings: {

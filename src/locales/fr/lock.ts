@@ -42,6 +42,7 @@ export const lock: typeof english = {
     description:
       'Ouvrez Florin et confirmez vos paiements sans rien saisir. Votre code reste valable.',
     accept: 'Activer',
+    failed: 'Échec de l’activation. Réessayez, ou activez-la plus tard dans les réglages.',
     decline: 'Plus tard',
   },
   settings: {

@@ -1,20 +1,18 @@
-import { type ComponentProps, useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { CODE_LENGTH } from '../../../security/lockPolicy';
 import { useServices } from '../../../services';
-import { spacing } from '../../../theme';
-import { AppText, CodeDots, Keypad, Logo } from '../../common';
-
-const MIN_HEIGHT_WITH_LOGO = 720;
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
+import { AppText, CodeDots, Keypad, type KeypadKey, Logo } from '../../common';
 
 export interface CodeEntryProps {
   title: string;
   description?: string;
   /** Shown below the dots. */
   error?: string;
-  leftKey?: ComponentProps<typeof Keypad>['leftKey'];
+  leftKey?: KeypadKey;
   /** Receives the six digits and returns whether they are accepted. The dots then empty. */
   onSubmit(code: string): boolean | Promise<boolean>;
 }
@@ -28,7 +26,7 @@ export function CodeEntry({
   onSubmit,
 }: CodeEntryProps) {
   const { haptics, crashReporter } = useServices();
-  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_WITH_LOGO;
+  const hasLogo = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   // A ref, so that key presses within one render cannot submit twice.
   const digitsRef = useRef('');
   const [filledCount, setFilledCount] = useState(0);

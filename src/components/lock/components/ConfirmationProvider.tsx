@@ -53,7 +53,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   return (
     <PromptForCodeContext value={promptForCode}>
       <ContentCoveredContext value={isPromptVisible || lockStatus === 'locked'}>
-        <View style={styles.content} aria-hidden={isPromptVisible}>
+        <View collapsable={false} style={styles.content} aria-hidden={isPromptVisible}>
           {children}
         </View>
       </ContentCoveredContext>

@@ -18,6 +18,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View
+        collapsable={false}
         style={isLocked ? styles.hidden : styles.content}
         onStartShouldSetResponderCapture={observeTouch}
       >

@@ -14,17 +14,19 @@ export function MobileField({ defaultCountry, ...props }: MobileFieldProps) {
   const { t } = useTranslation();
   const validators = useValidators();
   const { input } = useField<string>('phoneCountry');
-  const country = input.value || defaultCountry;
 
-  // The key registers the field again, because a form keeps a field's first validator.
+  // The form validates before the next render, so the country comes from its values.
+  function validatePhone(phone: string, values: { phoneCountry?: string }) {
+    return validators.phone(values.phoneCountry ?? defaultCountry)(phone);
+  }
+
   return (
     <FormPhoneField
-      key={country}
       name="phone"
       label={t('onboarding.fields.phone')}
-      country={country}
+      country={input.value || defaultCountry}
       onCountryChange={input.onChange}
-      validate={validators.phone(country)}
+      validate={validatePhone}
       {...props}
     />
   );

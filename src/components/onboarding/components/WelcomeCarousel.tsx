@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
 import { AppText, PageDots } from '../../common';
 import {
   BudgetArtwork,
@@ -17,8 +17,6 @@ import {
   ScaledArtwork,
   TransfersArtwork,
 } from './WelcomeArtwork';
-
-const MIN_HEIGHT_FOR_DISPLAY_TYPE = 700;
 
 const SLIDES = [
   { name: 'account', Artwork: CardsArtwork },
@@ -31,7 +29,7 @@ export function WelcomeCarousel() {
   const { width, height } = useWindowDimensions();
   const [slideIndex, setSlideIndex] = useState(0);
   const titleVariant =
-    height >= MIN_HEIGHT_FOR_DISPLAY_TYPE ? 'display' : 'subtitle';
+    height >= COMPACT_WINDOW_HEIGHT ? 'display' : 'subtitle';
 
   function trackSlide(event: NativeSyntheticEvent<NativeScrollEvent>) {
     setSlideIndex(Math.round(event.nativeEvent.contentOffset.x / width));

@@ -51,7 +51,14 @@ export function CacheRefresher() {
       disconnect();
       dispatch(api.internalActions.onOffline());
     };
-  }, [client, dispatch, isInBackground, isOffline, liveEventListeners, services]);
+  }, [
+    client,
+    dispatch,
+    isInBackground,
+    isOffline,
+    liveEventListeners,
+    services,
+  ]);
 
   return null;
 }

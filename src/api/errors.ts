@@ -51,7 +51,10 @@ export function convertToApiError(error: unknown): ApiError {
     return { code: 'internal_error' };
   }
   if (!error.response) {
-    return { code: error.code === AxiosError.ECONNABORTED ? 'timeout' : 'network_error' };
+    return {
+      code:
+        error.code === AxiosError.ECONNABORTED ? 'timeout' : 'network_error',
+    };
   }
   const { status, data } = error.response;
   // A proxy's error page has no code.

@@ -1,7 +1,9 @@
 import type { ApiRequest } from './types';
 
-export interface SerializedRequest
-  extends Pick<ApiRequest, 'responseType' | 'timeoutMs'> {
+export interface SerializedRequest extends Pick<
+  ApiRequest,
+  'responseType' | 'timeoutMs'
+> {
   method: string;
   /** The path and query. */
   url: string;

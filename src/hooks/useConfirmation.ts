@@ -24,8 +24,7 @@ export interface ConfirmedRequest {
 }
 
 export type ConfirmationOutcome<Data> =
-  | { status: 'cancelled' }
-  | { status: 'sent'; data: Data };
+  { status: 'cancelled' } | { status: 'sent'; data: Data };
 
 /**
  * Sends protected requests. `sendConfirmed` asks for biometrics or the code,

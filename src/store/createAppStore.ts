@@ -27,21 +27,22 @@ export interface StoreDependencies {
 }
 
 function createStore(dependencies: StoreDependencies) {
+  const offlineCacheReducer = persistReducer(
+    {
+      key: 'offlineCache',
+      storage: dependencies.encryptedStorage,
+      // `EncryptedStorage` reads from memory, so rehydration needs no timeout.
+      timeout: 0,
+    },
+    offlineCacheSlice.reducer
+  );
   return configureStore({
     reducer: {
       [api.reducerPath]: api.reducer,
       session: sessionSlice.reducer,
       lock: lockSlice.reducer,
       serverClock: serverClockSlice.reducer,
-      offlineCache: persistReducer(
-        {
-          key: 'offlineCache',
-          storage: dependencies.encryptedStorage,
-          // `EncryptedStorage` reads from memory, so rehydration needs no timeout.
-          timeout: 0,
-        },
-        offlineCacheSlice.reducer
-      ),
+      offlineCache: offlineCacheReducer,
     },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

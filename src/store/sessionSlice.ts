@@ -1,10 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type SignOutReason =
-  | 'requested'
-  | 'revoked'
-  | 'forgotCode'
-  | 'tooManyAttempts';
+  'requested' | 'revoked' | 'forgotCode' | 'tooManyAttempts';
 
 interface SessionState {
   isSignedIn: boolean;

@@ -96,7 +96,13 @@ export function addOnboardingRoutes(server: TestServer): void {
     }
     return currentStep.channel === 'email'
       ? { session: buildSessionGrant(user) }
-      : { next: startStep({ channel: 'email', destination: user.email, step: 2 }) };
+      : {
+          next: startStep({
+            channel: 'email',
+            destination: user.email,
+            step: 2,
+          }),
+        };
   });
   server.on('post', '/otp/resend', () => startStep(currentStep));
   server.on('put', '/otp/destination', ({ body }) =>

@@ -11,7 +11,14 @@ export const accountApi = api.injectEndpoints({
       query: () => ({ path: '/home' }),
       providesTags: ['Account', 'Transaction'],
     }),
+    getServiceInfo: build.query<Schema<'ServiceInfo'>, void>({
+      query: () => ({ path: '/service-info' }),
+    }),
   }),
 });
 
-export const { useGetCurrentUserQuery, useGetHomeQuery } = accountApi;
+export const {
+  useGetCurrentUserQuery,
+  useGetHomeQuery,
+  useGetServiceInfoQuery,
+} = accountApi;

@@ -34,7 +34,9 @@ function ChangeCodeSteps({ onDone }: { onDone(): void }) {
     );
   }
   if (newCode === undefined) {
-    return <NewCodeScreen onChosen={(code) => saveCode(currentCodeKey, code)} />;
+    return (
+      <NewCodeScreen onChosen={(code) => saveCode(currentCodeKey, code)} />
+    );
   }
   return (
     <SavingCodeScreen

@@ -46,7 +46,7 @@ function AutoLockOptions() {
         {AUTO_LOCK_OPTIONS_SEC.map((autoLockSec) => (
           <OptionRow
             key={autoLockSec}
-            title={t(`lock.settings.autoLockOptions.${autoLockSec}`)}
+            title={t(`lock.settings.autoLockOptions.${autoLockSec}s`)}
             selected={autoLockSec === selectedSec}
             onPress={() => selectOption(autoLockSec)}
           />

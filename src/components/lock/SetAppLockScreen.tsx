@@ -39,7 +39,9 @@ export function SetAppLockScreen() {
       <SavingCodeScreen
         leading="none"
         headerRight={<ProspectMenu />}
-        error={registration.status === 'failed' ? registration.error : undefined}
+        error={
+          registration.status === 'failed' ? registration.error : undefined
+        }
         onRetry={() => registerKeys(registration.keys)}
       />
     );

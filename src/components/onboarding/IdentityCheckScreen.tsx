@@ -62,7 +62,9 @@ function IdentityCheckSteps({ user }: { user: Schema<'Me'> }) {
       return undefined;
     } catch (error) {
       const { field = 'selfie' } = convertToApiError(error);
-      const index = STEP_FIELD_NAMES.findIndex((names) => names.includes(field));
+      const index = STEP_FIELD_NAMES.findIndex((names) =>
+        names.includes(field)
+      );
       setStepIndex(index === -1 ? LAST_STEP_INDEX : index);
       return buildSubmitErrors(error, TEXT_FIELD_NAMES);
     }

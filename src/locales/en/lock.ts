@@ -53,10 +53,10 @@ export const lock = {
     autoLockHint:
       'Florin locks when you leave it for this long, and after 5 minutes without use.',
     autoLockOptions: {
-      0: 'Immediately',
-      30: 'After 30 seconds',
-      60: 'After 1 minute',
-      300: 'After 5 minutes',
+      '0s': 'Immediately',
+      '30s': 'After 30 seconds',
+      '60s': 'After 1 minute',
+      '300s': 'After 5 minutes',
     },
   },
   changeCode: {

@@ -42,7 +42,8 @@ export const lock: typeof english = {
     description:
       'Ouvrez Florin et confirmez vos paiements sans rien saisir. Votre code reste valable.',
     accept: 'Activer',
-    failed: 'Échec de l’activation. Réessayez, ou activez-la plus tard dans les réglages.',
+    failed:
+      'Échec de l’activation. Réessayez, ou activez-la plus tard dans les réglages.',
     decline: 'Plus tard',
   },
   settings: {
@@ -56,10 +57,10 @@ export const lock: typeof english = {
     autoLockHint:
       'Florin se verrouille quand vous le quittez pendant cette durée, et après 5\u00a0minutes sans activité.',
     autoLockOptions: {
-      0: 'Immédiatement',
-      30: 'Après 30 secondes',
-      60: 'Après 1 minute',
-      300: 'Après 5 minutes',
+      '0s': 'Immédiatement',
+      '30s': 'Après 30 secondes',
+      '60s': 'Après 1 minute',
+      '300s': 'Après 5 minutes',
     },
   },
   changeCode: {

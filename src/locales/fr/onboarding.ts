@@ -61,7 +61,8 @@ export const onboarding: typeof english = {
     forgotPassword: 'Mot de passe oublié\u00a0?',
     lostPhone: 'Téléphone perdu\u00a0?',
     reasons: {
-      revoked: 'Ce téléphone a été déconnecté. Reconnectez-vous pour continuer.',
+      revoked:
+        'Ce téléphone a été déconnecté. Reconnectez-vous pour continuer.',
       forgotCode: 'Connectez-vous pour choisir un nouveau code.',
       tooManyAttempts:
         'Votre session a pris fin après 10 codes incorrects. Connectez-vous pour en choisir un nouveau.',
@@ -107,7 +108,8 @@ export const onboarding: typeof english = {
     },
     document: {
       heading: 'Choisissez une pièce',
-      description: 'Elle doit être valide et délivrée dans votre pays de résidence.',
+      description:
+        'Elle doit être valide et délivrée dans votre pays de résidence.',
       types: {
         passport: 'Passeport',
         id_card: 'Carte d’identité',

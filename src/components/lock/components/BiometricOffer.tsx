@@ -12,7 +12,10 @@ interface BiometricOfferProps {
   onAnswer(biometricPublicKey: string | undefined): void;
 }
 
-export function BiometricOffer({ biometryType, onAnswer }: BiometricOfferProps) {
+export function BiometricOffer({
+  biometryType,
+  onAnswer,
+}: BiometricOfferProps) {
   const { t } = useTranslation();
   const { biometrics } = useServices();
   const [status, setStatus] = useState<'ready' | 'busy' | 'failed'>('ready');

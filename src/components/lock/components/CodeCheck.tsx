@@ -16,7 +16,8 @@ import { CodeEntry, type CodeEntryProps } from './CodeEntry';
 import { LockoutNotice } from './LockoutNotice';
 
 interface CodeCheckProps
-  extends Pick<CodeEntryProps, 'title' | 'description' | 'leftKey'>,
+  extends
+    Pick<CodeEntryProps, 'title' | 'description' | 'leftKey'>,
     Pick<ComponentProps<typeof Screen>, 'leading' | 'onLeadingPress'> {
   onVerified(codeKey: string): void;
 }
@@ -73,7 +74,11 @@ export function CodeCheck({
       {isLockedOut ? (
         <LockoutNotice />
       ) : (
-        <CodeEntry {...entryProps} error={attemptWarning} onSubmit={submitCode} />
+        <CodeEntry
+          {...entryProps}
+          error={attemptWarning}
+          onSubmit={submitCode}
+        />
       )}
       <ConfirmSheet
         visible={isForgotSheetOpen}

@@ -25,7 +25,9 @@ const PromptForCodeContext = createContext<PromptForCode | null>(null);
 export function usePromptForCode(): PromptForCode {
   const promptForCode = useContext(PromptForCodeContext);
   if (promptForCode === null) {
-    throw new Error('usePromptForCode requires a ConfirmationProvider ancestor');
+    throw new Error(
+      'usePromptForCode requires a ConfirmationProvider ancestor'
+    );
   }
   return promptForCode;
 }
@@ -53,7 +55,11 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   return (
     <PromptForCodeContext value={promptForCode}>
       <ContentCoveredContext value={isPromptVisible || lockStatus === 'locked'}>
-        <View collapsable={false} style={styles.content} aria-hidden={isPromptVisible}>
+        <View
+          collapsable={false}
+          style={styles.content}
+          aria-hidden={isPromptVisible}
+        >
           {children}
         </View>
       </ContentCoveredContext>

@@ -6,8 +6,10 @@ import { isGuessableCode } from '../../../security/lockPolicy';
 import { Screen } from '../../common';
 import { CodeEntry } from './CodeEntry';
 
-interface NewCodeScreenProps
-  extends Pick<ComponentProps<typeof Screen>, 'leading' | 'headerRight'> {
+interface NewCodeScreenProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'leading' | 'headerRight'
+> {
   onChosen(code: string): void;
 }
 
@@ -49,7 +51,9 @@ export function NewCodeScreen({
       headerRight={headerRight}
     >
       <CodeEntry
-        title={t(isRepeating ? 'lock.newCode.repeatTitle' : 'lock.newCode.title')}
+        title={t(
+          isRepeating ? 'lock.newCode.repeatTitle' : 'lock.newCode.title'
+        )}
         description={t(
           isRepeating
             ? 'lock.newCode.repeatDescription'

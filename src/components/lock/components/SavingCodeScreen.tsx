@@ -6,8 +6,10 @@ import type { ApiError } from '../../../api/errors';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { Button, ResultView, Screen } from '../../common';
 
-interface SavingCodeScreenProps
-  extends Pick<ComponentProps<typeof Screen>, 'leading' | 'headerRight'> {
+interface SavingCodeScreenProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'leading' | 'headerRight'
+> {
   /** Undefined while the request runs. */
   error: ApiError | undefined;
   onRetry(): void;

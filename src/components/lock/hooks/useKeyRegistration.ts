@@ -30,7 +30,11 @@ export function useKeyRegistration() {
       });
       setRegistration({ keys, status: 'verifying', verification });
     } catch (cause) {
-      setRegistration({ keys, status: 'failed', error: convertToApiError(cause) });
+      setRegistration({
+        keys,
+        status: 'failed',
+        error: convertToApiError(cause),
+      });
     }
   }
 

@@ -10,7 +10,11 @@ interface CountryStepProps {
   onContinue(): void;
 }
 
-export function CountryStep({ country, onChange, onContinue }: CountryStepProps) {
+export function CountryStep({
+  country,
+  onChange,
+  onContinue,
+}: CountryStepProps) {
   const { t } = useTranslation();
   const isEligible = isEligibleCountry(country);
   const isBlocked = country !== '' && !isEligible;

@@ -21,7 +21,10 @@ interface DocumentStepProps {
   residenceCountry: string;
 }
 
-export function DocumentStep({ progress, residenceCountry }: DocumentStepProps) {
+export function DocumentStep({
+  progress,
+  residenceCountry,
+}: DocumentStepProps) {
   const { t } = useTranslation();
   const { input } = useField<Schema<'DocumentType'>>('documentType');
 

@@ -22,7 +22,9 @@ export function IdentityApproved({ user }: { user: Schema<'Me'> }) {
     >
       <ResultView
         status="success"
-        title={t('onboarding.identity.approved.title', { name: user.firstName })}
+        title={t('onboarding.identity.approved.title', {
+          name: user.firstName,
+        })}
         description={t(`onboarding.identity.approved.${user.currency}`)}
       />
     </Screen>

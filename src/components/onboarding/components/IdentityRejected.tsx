@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServiceInfoQuery } from '../../../api/endpoints/settings';
+import { useGetServiceInfoQuery } from '../../../api/endpoints/account';
 import type { Schema } from '../../../api/types';
 import { useServices } from '../../../services';
 import { Banner, Button, ResultView, Screen } from '../../common';

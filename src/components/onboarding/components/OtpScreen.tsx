@@ -107,7 +107,10 @@ export function OtpScreen(props: OtpScreenProps) {
     }
     if (error && signUp && CONTACT_IN_USE_CODES.includes(error.code)) {
       return (
-        <Button label={t('onboarding.signIn.submit')} onPress={signUp.onSignIn} />
+        <Button
+          label={t('onboarding.signIn.submit')}
+          onPress={signUp.onSignIn}
+        />
       );
     }
     return (
@@ -142,7 +145,11 @@ export function OtpScreen(props: OtpScreenProps) {
         autoFocus
       />
       <View>
-        <ResendButton resendAt={verification.resendAt} disabled={isBusy} onPress={resendCode} />
+        <ResendButton
+          resendAt={verification.resendAt}
+          disabled={isBusy}
+          onPress={resendCode}
+        />
         {signUp && (
           <Button
             variant="text"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetServiceInfoQuery } from '../../../api/endpoints/settings';
+import { useGetServiceInfoQuery } from '../../../api/endpoints/account';
 import { useServices } from '../../../services';
 import { AppText, Touchable } from '../../common';
 
@@ -13,7 +13,11 @@ export function TermsNotice() {
   }
 
   return (
-    <Touchable role="link" hitSlop={12} onPress={() => links.openUrl(serviceInfo.termsUrl)}>
+    <Touchable
+      role="link"
+      hitSlop={12}
+      onPress={() => links.openUrl(serviceInfo.termsUrl)}
+    >
       <AppText variant="secondary" color="textMuted" align="center">
         {t('onboarding.details.termsNotice')}{' '}
         <AppText variant="secondaryStrong" color="accent">

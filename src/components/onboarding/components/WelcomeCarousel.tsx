@@ -28,8 +28,7 @@ export function WelcomeCarousel() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [slideIndex, setSlideIndex] = useState(0);
-  const titleVariant =
-    height >= COMPACT_WINDOW_HEIGHT ? 'display' : 'subtitle';
+  const titleVariant = height >= COMPACT_WINDOW_HEIGHT ? 'display' : 'subtitle';
 
   function trackSlide(event: NativeSyntheticEvent<NativeScrollEvent>) {
     setSlideIndex(Math.round(event.nativeEvent.contentOffset.x / width));

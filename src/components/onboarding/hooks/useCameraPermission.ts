@@ -11,7 +11,9 @@ export function useCameraPermission(): PermissionStatus {
 
   useEffect(() => {
     if (!isInBackground) {
-      photos.requestCameraPermission().then(setStatus, () => setStatus('denied'));
+      photos
+        .requestCameraPermission()
+        .then(setStatus, () => setStatus('denied'));
     }
   }, [isInBackground, photos]);
 

@@ -2,11 +2,10 @@ import { type Ref, useRef } from 'react';
 import { useForm } from 'react-final-form';
 import type { TextInput, TextInputProps } from 'react-native';
 
-export interface ChainedFieldProps
-  extends Pick<
-    TextInputProps,
-    'onSubmitEditing' | 'returnKeyType' | 'submitBehavior'
-  > {
+export interface ChainedFieldProps extends Pick<
+  TextInputProps,
+  'onSubmitEditing' | 'returnKeyType' | 'submitBehavior'
+> {
   ref?: Ref<TextInput>;
 }
 

@@ -18,7 +18,11 @@ export function useSubmitIdentityCheck() {
   const dispatch = useAppDispatch();
   const { photos } = useServices();
 
-  return async (details: IdentityDetails, documentPhoto: Photo, selfie: Photo) => {
+  return async (
+    details: IdentityDetails,
+    documentPhoto: Photo,
+    selfie: Photo
+  ) => {
     const form = new FormData();
     for (const [name, value] of Object.entries(details)) {
       if (value) {

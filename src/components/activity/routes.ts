@@ -1,3 +1,4 @@
 import type { TabScreenMap } from '../../navigation/types';
+import { ActivityScreen } from './ActivityScreen';
 
-export const activityTabScreens: TabScreenMap = {};
+export const activityTabScreens: TabScreenMap = { Activity: ActivityScreen };

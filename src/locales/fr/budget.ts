@@ -1,3 +1,52 @@
 import type { budget as english } from '../en/budget';
 
-export const budget: typeof english = {};
+export const budget: typeof english = {
+  title: 'Budget',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  spentSoFar: 'Dépensé à ce jour',
+  spentIn: 'Dépensé en {{month}}',
+  spentBy: 'Dépensé au {{date}}',
+  firstMonth: 'Votre premier mois avec Florin',
+  sameDay: {
+    more: '{{amount}} de plus qu’en {{month}} à la même date',
+    less: '{{amount}} de moins qu’en {{month}} à la même date',
+    same: 'Autant qu’en {{month}} à la même date',
+  },
+  wholeMonth: {
+    more: '{{amount}} de plus qu’en {{month}}',
+    less: '{{amount}} de moins qu’en {{month}}',
+    same: 'Autant qu’en {{month}}',
+  },
+  chartLabel:
+    'Graphique des dépenses jour après jour, jusqu’à {{amount}}. {{comparison}}.',
+  setBudget: 'Définir un budget mensuel',
+  setBudgetHint: 'Sachez combien dépenser par jour',
+  editBudget: 'Modifier le budget',
+  monthlyBudget: 'Budget mensuel de {{amount}}',
+  left: 'Reste {{amount}}',
+  over: '{{amount}} de trop',
+  ofLimit: 'sur {{amount}}',
+  progressLabel: 'Budget utilisé',
+  dailyAllowance_one: 'Soit {{amount}} pour aujourd’hui, le dernier jour',
+  dailyAllowance_other: 'Soit {{amount}} par jour pendant {{count}} jours',
+  nothingLeft_one: 'Budget épuisé. Il repart demain.',
+  nothingLeft_other: 'Budget épuisé. Il repart dans {{count}} jours.',
+  alertsOff: 'Nous vous préviendrons à 80\u00a0% et à 100\u00a0% d’un budget.',
+  categories: 'Catégories',
+  addBudget: 'Ajouter un budget',
+  chooseCategory: 'Pour quelle catégorie\u00a0?',
+  share: '{{percent}}\u00a0% des dépenses',
+  netRefund: 'Plus remboursé que dépensé',
+  noSpending: 'Aucune dépense en {{month}}.',
+  overallTitle: 'Budget mensuel',
+  categoryTitle: 'Budget {{category}}',
+  limitCaption: 'Par mois · {{amount}} déjà dépensés',
+  save: 'Enregistrer',
+  saved: 'Budget enregistré',
+  remove: 'Supprimer le budget',
+  removeTitle: 'Supprimer ce budget\u00a0?',
+  removeMessage:
+    'Ses alertes s’arrêtent. Les mois précédents gardent leur budget.',
+  removed: 'Budget supprimé',
+};

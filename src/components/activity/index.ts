@@ -1,0 +1,2 @@
+export { MerchantSummary } from './components/MerchantSummary';
+export { TransactionList } from './components/TransactionList';

@@ -1,0 +1,2 @@
+export { PermissionBanner } from './components/PermissionBanner';
+export { useNotificationPermission } from './hooks/useNotificationPermission';

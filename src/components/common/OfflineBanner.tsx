@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import type { DateInput } from '../../utils/dates';
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
-  /** When the displayed data was fetched, in epoch milliseconds. */
-  updatedAt?: number;
+  /** When the displayed data was fetched. */
+  updatedAt?: DateInput;
 }
 
 /** Renders nothing while the device is online. */

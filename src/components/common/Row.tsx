@@ -6,7 +6,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'disabled'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
 > {
   children: ReactNode;
   onPress?: () => void;

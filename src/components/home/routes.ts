@@ -1,3 +1,4 @@
 import type { TabScreenMap } from '../../navigation/types';
+import { HomeScreen } from './HomeScreen';
 
-export const homeTabScreens: TabScreenMap = {};
+export const homeTabScreens: TabScreenMap = { Home: HomeScreen };

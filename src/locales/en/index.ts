@@ -15,6 +15,7 @@ import { profile } from './profile';
 import { recovery } from './recovery';
 import { settings } from './settings';
 import { statements } from './statements';
+import { system } from './system';
 import { topUp } from './topUp';
 import { transaction } from './transaction';
 import { transfers } from './transfers';
@@ -37,6 +38,7 @@ export const en = {
   recovery,
   settings,
   statements,
+  system,
   topUp,
   transaction,
   transfers,

@@ -1,1 +1,31 @@
-export const transaction = {};
+export const transaction = {
+  status: 'Status',
+  type: 'Type',
+  reference: 'Reference',
+  note: 'Note',
+  fee: 'Fee',
+  total: 'Total',
+  originalAmount: 'Amount in {{currency}}',
+  category: 'Category',
+  help: 'Get help with this',
+  refund: 'Refund',
+  kinds: {
+    card: 'Card payment',
+    atm: 'Cash withdrawal',
+    topup: 'Debit card top-up',
+    p2p_in: 'From a member',
+    p2p_out: 'To a member',
+    bank_in: 'Bank transfer',
+    bank_out: 'Bank transfer',
+    phone: 'Phone top-up',
+    world: 'World transfer',
+    fee: 'Fee',
+    plan: 'Plan',
+  },
+  categorySheet: {
+    title: 'Change category',
+    always: 'Always for this merchant',
+    alwaysDetail: 'Also for later payments to {{merchant}}',
+    saved: 'Category changed',
+  },
+};

@@ -16,6 +16,7 @@ import { profile } from './profile';
 import { recovery } from './recovery';
 import { settings } from './settings';
 import { statements } from './statements';
+import { system } from './system';
 import { topUp } from './topUp';
 import { transaction } from './transaction';
 import { transfers } from './transfers';
@@ -38,6 +39,7 @@ export const fr: typeof en = {
   recovery,
   settings,
   statements,
+  system,
   topUp,
   transaction,
   transfers,

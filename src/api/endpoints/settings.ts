@@ -1,0 +1,24 @@
+import { api } from '../api';
+import type { Schema } from '../types';
+
+export const settingsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getLimits: build.query<Schema<'Limits'>, void>({
+      query: () => ({ path: '/limits' }),
+      providesTags: ['Account'],
+    }),
+    getServiceInfo: build.query<Schema<'ServiceInfo'>, void>({
+      query: () => ({ path: '/service-info' }),
+    }),
+    changeLanguage: build.mutation<void, Schema<'LanguageChange'>>({
+      query: (body) => ({ method: 'PUT', path: '/me/language', body }),
+      invalidatesTags: ['User'],
+    }),
+  }),
+});
+
+export const {
+  useGetLimitsQuery,
+  useGetServiceInfoQuery,
+  useChangeLanguageMutation,
+} = settingsApi;

@@ -7,9 +7,6 @@ export const settingsApi = api.injectEndpoints({
       query: () => ({ path: '/limits' }),
       providesTags: ['Account'],
     }),
-    getServiceInfo: build.query<Schema<'ServiceInfo'>, void>({
-      query: () => ({ path: '/service-info' }),
-    }),
     changeLanguage: build.mutation<void, Schema<'LanguageChange'>>({
       query: (body) => ({ method: 'PUT', path: '/me/language', body }),
       invalidatesTags: ['User'],
@@ -17,8 +14,4 @@ export const settingsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetLimitsQuery,
-  useGetServiceInfoQuery,
-  useChangeLanguageMutation,
-} = settingsApi;
+export const { useGetLimitsQuery, useChangeLanguageMutation } = settingsApi;

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServiceInfoQuery } from '../../api/endpoints/settings';
+import { useGetServiceInfoQuery } from '../../api/endpoints/account';
 import type { ScreenProps } from '../../navigation/types';
 import {
   Banner,

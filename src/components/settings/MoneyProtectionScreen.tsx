@@ -6,7 +6,7 @@ import Vault from 'lucide-react-native/icons/vault';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGetServiceInfoQuery } from '../../api/endpoints/settings';
+import { useGetServiceInfoQuery } from '../../api/endpoints/account';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { AppText, Button, Hero, ListRow, Panel, Screen } from '../common';
 import { useOpenLink } from './hooks/useOpenLink';

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../navigation/types';
+import { MerchantSummary } from '../activity';
+import { CardPaymentDetails } from '../cards/components/CardPaymentDetails';
 import { Button, ErrorState, OfflineBanner, Screen, Spacer } from '../common';
 import { CategoryPanel } from './components/CategoryPanel';
 import { TransactionFacts } from './components/TransactionFacts';
@@ -34,7 +36,9 @@ export function TransactionDetailScreen({
       <OfflineBanner />
       <TransactionSummary transaction={transaction} />
       <TransactionFacts transaction={transaction} />
+      <CardPaymentDetails transaction={transaction} />
       <CategoryPanel transaction={transaction} />
+      <MerchantSummary transaction={transaction} />
       <Spacer />
       <Button
         variant="text"

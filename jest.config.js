@@ -5,6 +5,8 @@ const packagesToTransform = [
   '@react-navigation',
   '@shopify/react-native-skia',
   '@noble',
+  '@notifee',
+  '@sentry',
   '@scure',
   'standard-navigation',
 ];

@@ -13,9 +13,11 @@ export function startCrashReporter(dsn: string | undefined): CrashReporter {
       dsn,
       sendDefaultPii: false,
       enableAutoSessionTracking: false,
-      // Native crash reports bypass `beforeSend`, and request URLs hold search text.
+      // Native crash reports bypass `beforeSend`, and these breadcrumbs would hold
+      // request URLs and pressed keypad keys.
       enableNetworkBreadcrumbs: false,
       enableAutoBreadcrumbTracking: false,
+      enableUserInteractionBreadcrumbs: false,
       beforeBreadcrumb: filterBreadcrumb,
       beforeSend: scrubEvent,
     });

@@ -1,4 +1,4 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import type { Services } from '../services';
 import { createApiTransport } from './apiTransport';
@@ -25,7 +25,6 @@ import {
 export function createNativeServices(apiUrl: string): Services {
   const crashReporter = startCrashReporter(Config.SENTRY_DSN);
   const { runWithSystemUi, ...lifecycle } = createLifecycle();
-  const storage = createAsyncStorage('florin');
   deleteSharedFiles().catch(crashReporter.captureError);
 
   return {
@@ -43,10 +42,11 @@ export function createNativeServices(apiUrl: string): Services {
     links,
     locale,
     network: createNetwork(),
-    notifications: createNotifications(storage, runWithSystemUi),
+    notifications: createNotifications(AsyncStorage, runWithSystemUi),
     photos: createPhotos(runWithSystemUi),
     random,
     share: createShareSheet(runWithSystemUi),
-    storage,
+    // The default instance excludes its directory from iCloud backups.
+    storage: AsyncStorage,
   };
 }

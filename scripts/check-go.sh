@@ -8,4 +8,7 @@ if [ -n "$unformatted_files" ]; then
   exit 1
 fi
 go vet ./...
-go run github.com/golangci/golangci-lint/v2/cmd/golangci-lint@v2.15.0 run
+
+tool_directory="$PWD/../.cache/bin"
+GOBIN="$tool_directory" go install github.com/golangci/golangci-lint/v2/cmd/golangci-lint@v2.15.0
+"$tool_directory/golangci-lint" run

@@ -9,7 +9,7 @@ interface AutolinkingConfig {
 }
 
 const UNLINKED_PACKAGES: Record<Platform, string[]> = {
-  android: [],
+  android: ['@react-native-community/push-notification-ios'],
   ios: ['@react-native-firebase/app', '@react-native-firebase/messaging'],
 };
 

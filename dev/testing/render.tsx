@@ -12,10 +12,15 @@ import { AppProviders } from '../../src/AppProviders';
 import { OverlayProvider } from '../../src/components/common';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { AppRouteParams } from '../../src/navigation/types';
+import type { LockPrefs } from '../../src/security/lockPolicy';
 import { useAppDispatch } from '../../src/store/hooks';
 import { appUnlocked } from '../../src/store/lockSlice';
 import { PhoneSafeArea } from '../PhoneSafeArea';
-import { buildSignedInDevice, TEST_SECURITY_CODE } from '../seedDevice';
+import {
+  buildProspectDevice,
+  buildSignedInDevice,
+  TEST_SECURITY_CODE,
+} from '../seedDevice';
 import {
   createTestEnvironment,
   type TestEnvironment,
@@ -24,7 +29,8 @@ import {
 
 interface RenderAppOptions extends TestEnvironmentOptions {
   /** The default is `unlocked`. */
-  session?: 'signedOut' | 'locked' | 'unlocked';
+  session?: 'signedOut' | 'prospect' | 'locked' | 'unlocked';
+  lockPrefs?: Partial<LockPrefs>;
 }
 
 export const TEST_TOKENS = {
@@ -32,8 +38,10 @@ export const TEST_TOKENS = {
   refreshToken: 'test-refresh-token',
 };
 
-function storeSession({ credentialStore, storage }: TestEnvironment) {
-  const stored = buildSignedInDevice(TEST_TOKENS);
+function storeSession(
+  { credentialStore, storage }: TestEnvironment,
+  stored = buildSignedInDevice(TEST_TOKENS)
+) {
   Object.entries(stored.keychain).forEach(([key, value]) =>
     credentialStore.items.set(key, value)
   );
@@ -80,11 +88,14 @@ export async function renderWithServices(
 /** Renders the whole app. */
 export async function renderApp({
   session = 'unlocked',
+  lockPrefs,
   ...options
 }: RenderAppOptions = {}): Promise<TestEnvironment> {
   const environment = createTestEnvironment(options);
-  if (session !== 'signedOut') {
-    storeSession(environment);
+  if (session === 'prospect') {
+    storeSession(environment, buildProspectDevice(TEST_TOKENS));
+  } else if (session !== 'signedOut') {
+    storeSession(environment, buildSignedInDevice(TEST_TOKENS, lockPrefs));
   }
   await launchApp(environment);
   if (session === 'unlocked') {

@@ -23,7 +23,7 @@ export class PhoneApp {
 
   /** Starts a fresh install. */
   async open(deviceState: Partial<DeviceState> = {}): Promise<void> {
-    await this.install(deviceState, []);
+    await this.install({ keychain: {}, storage: {} }, deviceState);
   }
 
   /** Starts an install on which `member` is signed in, at the lock screen. */
@@ -31,11 +31,7 @@ export class PhoneApp {
     member: Member,
     deviceState: Partial<DeviceState> = {}
   ): Promise<void> {
-    const { keychain, storage } = buildSignedInDevice(member);
-    await this.install(deviceState, [
-      ...addPrefix(CREDENTIAL_PREFIX, keychain),
-      ...addPrefix(STORAGE_PREFIX, storage),
-    ]);
+    await this.install(buildSignedInDevice(member), deviceState);
   }
 
   /** Starts an install on which `member` is signed in, and unlocks it. */
@@ -115,7 +111,11 @@ export class PhoneApp {
     return (await this.getServerTimeMs()) - Date.now();
   }
 
-  private async install(deviceState: Partial<DeviceState>, items: string[][]) {
+  /** Starts an install with the stored items that dev/seedDevice.ts builds. */
+  async install(
+    { keychain, storage }: ReturnType<typeof buildSignedInDevice>,
+    deviceState: Partial<DeviceState> = {}
+  ): Promise<void> {
     const state: Partial<DeviceState> = {
       languageTag: this.languageTag,
       clockOffsetMs: await this.getClockOffsetMs(),
@@ -128,7 +128,11 @@ export class PhoneApp {
         localStorage.clear();
         Object.assign(localStorage, Object.fromEntries(entries));
       },
-      [...items, [DEVICE_STATE_KEY, JSON.stringify(state)]]
+      [
+        ...addPrefix(CREDENTIAL_PREFIX, keychain),
+        ...addPrefix(STORAGE_PREFIX, storage),
+        [DEVICE_STATE_KEY, JSON.stringify(state)],
+      ]
     );
     await this.page.goto(`/phone.html?apiUrl=${this.devServer.url}`);
     await this.page.waitForFunction(() => window.simulatedDevice);

@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
-import { createClient } from '@redis/client';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync, readFileSync } from 'node:fs';
-import { Client } from 'pg';
 import { getWorkerSettings, SERVER_BINARY } from './environment';
 
 const START_TIMEOUT_MS = 60_000;
@@ -11,22 +9,6 @@ const START_TIMEOUT_MS = 60_000;
 export interface ServerProcess {
   url: string;
   stop(): Promise<void>;
-}
-
-async function dropDatabase(databaseUrl: URL) {
-  const maintenanceUrl = new URL(databaseUrl);
-  maintenanceUrl.pathname = '/postgres';
-  const client = new Client(maintenanceUrl.href);
-  await client.connect();
-  const name = client.escapeIdentifier(databaseUrl.pathname.slice(1));
-  await client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
-  await client.end();
-}
-
-async function flushRedis(redisUrl: URL) {
-  const client = await createClient({ url: redisUrl.href }).connect();
-  await client.flushDb();
-  await client.close();
 }
 
 async function isReady(url: string): Promise<boolean> {
@@ -39,7 +21,6 @@ async function isReady(url: string): Promise<boolean> {
 /** Starts the development server on the worker's own port and empty databases. */
 export async function startServer(workerIndex: number): Promise<ServerProcess> {
   const { httpAddress, databaseUrl, redisUrl } = getWorkerSettings(workerIndex);
-  await Promise.all([dropDatabase(databaseUrl), flushRedis(redisUrl)]);
 
   const logPath = `${SERVER_BINARY}-${workerIndex}.log`;
   const logFile = openSync(logPath, 'w');
@@ -49,6 +30,7 @@ export async function startServer(workerIndex: number): Promise<ServerProcess> {
       HTTP_ADDRESS: httpAddress,
       DATABASE_URL: databaseUrl.href,
       REDIS_URL: redisUrl.href,
+      RESET_DATA: 'true',
       SEED: 'false',
     },
     stdio: ['ignore', logFile, logFile],

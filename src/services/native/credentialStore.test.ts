@@ -1,16 +1,15 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { setGenericPassword, type BaseOptions } from 'react-native-keychain';
 import { credentialStore } from './credentialStore';
 
-const mockKeychain = new Map<string, string>();
+const mockKeychain = new Map<string | undefined, string>();
 
 jest.mock('react-native-keychain', () => {
-  type Options = { service: string };
   return {
     ACCESSIBLE: { WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'ThisDeviceOnly' },
     getAllGenericPasswordServices: async () => [...mockKeychain.keys()],
-    getGenericPassword: async ({ service }: Options) =>
+    getGenericPassword: async ({ service }: BaseOptions) =>
       mockKeychain.has(service) && { password: mockKeychain.get(service) },
-    resetGenericPassword: async ({ service }: Options) =>
+    resetGenericPassword: async ({ service }: BaseOptions) =>
       mockKeychain.delete(service),
     setGenericPassword: jest.fn(async (_name, password, { service }) =>
       mockKeychain.set(service, password)

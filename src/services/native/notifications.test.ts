@@ -10,6 +10,7 @@ import { createNotifications } from './notifications';
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock')
 );
+jest.mock('./notificationPresses');
 jest.mock('@react-native-community/push-notification-ios', () => {
   let reportToken: (token: string) => void;
   return {

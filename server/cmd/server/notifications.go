@@ -1,9 +1,16 @@
 package main
 
-import "florin/server/internal/app"
+import (
+	"florin/server/internal/app"
+	"florin/server/internal/config"
+	"florin/server/internal/push"
+)
 
-type notificationSettings struct{}
+type notificationSettings struct {
+	Push config.Push
+}
 
-func newNotificationDependencies(notificationSettings) (app.NotificationDependencies, error) {
-	return app.NotificationDependencies{}, nil
+func newNotificationDependencies(settings notificationSettings) (app.NotificationDependencies, error) {
+	senders, err := push.NewSenders(settings.Push)
+	return app.NotificationDependencies{PushSenders: senders}, err
 }

@@ -27,7 +27,7 @@ type HistoryFilter struct {
 	Direction Direction
 	Category  Category
 	// MonthStart is the first instant of a UTC month.
-	MonthStart time.Time
+	MonthStart *time.Time
 	Cursor     string
 	PageSize   int
 }
@@ -93,8 +93,8 @@ func applyHistoryFilter(query *gorm.DB, filter HistoryFilter) *gorm.DB {
 	} else if filter.Category != "" {
 		query = query.Where("category = ?", filter.Category)
 	}
-	if !filter.MonthStart.IsZero() {
-		query = query.Scopes(filterByMonth(filter.MonthStart))
+	if filter.MonthStart != nil {
+		query = query.Scopes(filterByMonth(*filter.MonthStart))
 	}
 	return query
 }

@@ -3,7 +3,7 @@ package notification
 import (
 	"context"
 	"encoding/json"
-	"fmt"
+	"errors"
 	"log/slog"
 	"slices"
 	"sync"
@@ -44,79 +44,96 @@ func (s *Subscription) Events() <-chan Event { return s.events }
 // CloseReason is valid once Events is closed.
 func (s *Subscription) CloseReason() CloseReason { return s.closeReason }
 
+// ErrHubStopped is returned by Subscribe once the server instance is stopping.
+var ErrHubStopped = errors.New("event hub has stopped")
+
 // Hub distributes the events that any instance publishes to the subscriptions of this instance.
 type Hub struct {
-	pubSub  *redis.PubSub
-	logger  *slog.Logger
-	stopped chan struct{}
+	redis  *redis.Client
+	logger *slog.Logger
+	// listening is closed once Run has subscribed to Redis.
+	listening   chan struct{}
+	subscribers sync.WaitGroup
 
 	mutex                 sync.Mutex
 	subscriptionsByUserID map[uuid.UUID][]*Subscription
-	isClosed              bool
+	isStopped             bool
 }
 
-// StartHub subscribes to the event channel on one Redis connection, and distributes events until Close.
-func StartHub(ctx context.Context, redisClient *redis.Client, logger *slog.Logger) (*Hub, error) {
-	channelName := getChannelName(redisClient)
-	pubSub := redisClient.Subscribe(ctx, channelName)
-	if _, err := pubSub.Receive(ctx); err != nil {
-		_ = pubSub.Close()
-		return nil, fmt.Errorf("subscribe to Redis channel=%s: %w", channelName, err)
-	}
-	hub := &Hub{
-		pubSub:                pubSub,
+// NewHub returns a Hub that accepts subscriptions once Run is called.
+func NewHub(redisClient *redis.Client, logger *slog.Logger) *Hub {
+	return &Hub{
+		redis:                 redisClient,
 		logger:                logger,
-		stopped:               make(chan struct{}),
+		listening:             make(chan struct{}),
 		subscriptionsByUserID: map[uuid.UUID][]*Subscription{},
 	}
-	go hub.run()
-	return hub, nil
 }
 
-// Subscribe starts a subscription. Above maxSubscriptionCountPerUser it ends the user's oldest one.
-func (h *Hub) Subscribe(userID, sessionID uuid.UUID) *Subscription {
-	subscription := &Subscription{userID: userID, sessionID: sessionID, events: make(chan Event, maxBufferedEventCount)}
+// Run distributes events from one Redis connection until ctx is done. It then ends every
+// subscription and waits for the subscribers to unsubscribe.
+func (h *Hub) Run(ctx context.Context) error {
+	pubSub := h.redis.Subscribe(ctx, getChannelName(h.redis))
+	defer h.stop()
+	// The client reconnects by itself, and confirms the subscription after each connection.
+	messages := pubSub.ChannelWithSubscriptions()
+	markListening := sync.OnceFunc(func() { close(h.listening) })
+	defer markListening()
+
+	for {
+		select {
+		case <-ctx.Done():
+			return pubSub.Close()
+		case received := <-messages:
+			h.mutex.Lock()
+			if message, isMessage := received.(*redis.Message); isMessage {
+				h.dispatchBatch(message.Payload)
+			} else {
+				// Redis keeps nothing that was published while the client was disconnected.
+				h.endAllSubscriptions(CloseReasonEventsLost)
+				markListening()
+			}
+			h.mutex.Unlock()
+		}
+	}
+}
+
+func (h *Hub) stop() {
+	h.mutex.Lock()
+	h.isStopped = true
+	h.endAllSubscriptions(CloseReasonShutdown)
+	h.mutex.Unlock()
+	h.subscribers.Wait()
+}
+
+// Subscribe starts a subscription, which the caller releases with Unsubscribe.
+// Above maxSubscriptionCountPerUser it ends the user's oldest one.
+func (h *Hub) Subscribe(ctx context.Context, userID, sessionID uuid.UUID) (*Subscription, error) {
+	select {
+	case <-h.listening:
+	case <-ctx.Done():
+		return nil, ctx.Err()
+	}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	h.subscriptionsByUserID[userID] = append(h.subscriptionsByUserID[userID], subscription)
-	if h.isClosed {
-		h.endSubscription(subscription, CloseReasonShutdown)
-	} else if subscriptions := h.subscriptionsByUserID[userID]; len(subscriptions) > maxSubscriptionCountPerUser {
+	if h.isStopped {
+		return nil, ErrHubStopped
+	}
+	if subscriptions := h.subscriptionsByUserID[userID]; len(subscriptions) >= maxSubscriptionCountPerUser {
 		h.endSubscription(subscriptions[0], CloseReasonEventsLost)
 	}
-	return subscription
+	subscription := &Subscription{userID: userID, sessionID: sessionID, events: make(chan Event, maxBufferedEventCount)}
+	h.subscriptionsByUserID[userID] = append(h.subscriptionsByUserID[userID], subscription)
+	h.subscribers.Add(1)
+	return subscription, nil
 }
 
-// Unsubscribe releases a subscription, also one that the hub has already ended.
+// Unsubscribe releases a subscription, also one that the hub has already ended. Call it exactly once.
 func (h *Hub) Unsubscribe(subscription *Subscription) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.endSubscription(subscription, CloseReasonShutdown)
-}
-
-// Close ends every subscription and the Redis connection.
-func (h *Hub) Close() error {
-	err := h.pubSub.Close()
-	<-h.stopped
-	return err
-}
-
-func (h *Hub) run() {
-	defer close(h.stopped)
-	for received := range h.pubSub.ChannelWithSubscriptions() {
-		h.mutex.Lock()
-		if message, isMessage := received.(*redis.Message); isMessage {
-			h.dispatchBatch(message.Payload)
-		} else {
-			// The client has reconnected, and Redis keeps nothing that was published meanwhile.
-			h.endAllSubscriptions(CloseReasonEventsLost)
-		}
-		h.mutex.Unlock()
-	}
-	h.mutex.Lock()
-	defer h.mutex.Unlock()
-	h.isClosed = true
-	h.endAllSubscriptions(CloseReasonShutdown)
+	h.subscribers.Done()
 }
 
 // The methods below require h.mutex.
@@ -127,7 +144,13 @@ func (h *Hub) dispatchBatch(payload string) {
 		h.logger.Error("decode live events", "error", err)
 		return
 	}
+	isDispatched := make(map[userEvent]bool, len(batch))
 	for _, item := range batch {
+		// A burst of payments to one account needs one refetch, and must not overflow its buffer.
+		if isDispatched[item] {
+			continue
+		}
+		isDispatched[item] = true
 		for _, subscription := range slices.Clone(h.subscriptionsByUserID[item.UserID]) {
 			h.dispatchEvent(subscription, item.Event)
 		}

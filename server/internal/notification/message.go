@@ -58,6 +58,15 @@ type Delivery struct {
 	TimeToLive time.Duration
 }
 
+// BuildData returns the fields from which the app decides what a tap opens.
+func (d Delivery) BuildData() map[string]string {
+	data := map[string]string{"topic": string(d.Topic)}
+	if d.TargetID != uuid.Nil {
+		data["targetId"] = d.TargetID.String()
+	}
+	return data
+}
+
 // ErrTokenUnregistered is returned by a PushSender when the token will never work again.
 var ErrTokenUnregistered = errors.New("push token is unregistered")
 

@@ -49,7 +49,10 @@ func (s *APNsSender) SendPush(ctx context.Context, delivery notification.Deliver
 	header.Set("apns-priority", "10")
 	header.Set("apns-expiration", strconv.FormatInt(now.Add(delivery.TimeToLive).Unix(), 10))
 
-	payload := buildData(delivery)
+	payload := map[string]any{}
+	for key, value := range delivery.BuildData() {
+		payload[key] = value
+	}
 	payload["aps"] = map[string]any{
 		"alert":     map[string]string{"title": delivery.Title, "body": delivery.Body},
 		"sound":     "default",

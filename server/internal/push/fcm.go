@@ -61,7 +61,7 @@ func NewFCMSender(client *http.Client, baseURL string, serviceAccountKey []byte)
 
 // SendPush implements notification.PushSender.
 func (s *FCMSender) SendPush(ctx context.Context, delivery notification.Delivery) error {
-	data := buildData(delivery)
+	data := delivery.BuildData()
 	data["title"] = delivery.Title
 	data["body"] = delivery.Body
 	body := map[string]any{"message": map[string]any{

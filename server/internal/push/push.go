@@ -10,22 +10,9 @@ import (
 	"io"
 	"net/http"
 	"net/url"
-
-	"github.com/google/uuid"
-
-	"florin/server/internal/notification"
 )
 
 const maxErrorBodyBytes = 16 << 10
-
-// buildData returns the keys from which the app decides what a tap opens.
-func buildData(delivery notification.Delivery) map[string]any {
-	data := map[string]any{"topic": delivery.Topic}
-	if delivery.TargetID != uuid.Nil {
-		data["targetId"] = delivery.TargetID
-	}
-	return data
-}
 
 // postJSON returns the response status, and decodes the body of a refusal into errorBody.
 func postJSON(ctx context.Context, client *http.Client, address string, header http.Header, body, errorBody any) (int, error) {

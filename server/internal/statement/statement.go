@@ -11,22 +11,17 @@ import (
 	"gorm.io/gorm"
 
 	"florin/server/internal/clock"
+	"florin/server/internal/config"
 	"florin/server/internal/ledger"
 	"florin/server/internal/money"
 	"florin/server/internal/user"
 )
 
-// Operator is the company that issues the documents.
-type Operator struct {
-	LegalName    string
-	SupportEmail string
-}
-
 // Service builds the documents of a member's account.
 type Service struct {
 	DB       *gorm.DB
 	Clock    clock.Clock
-	Operator Operator
+	Operator config.Operator
 }
 
 // Header is what every document says about its account and its origin.
@@ -34,7 +29,7 @@ type Header struct {
 	Account      *ledger.Account
 	AddressLines []string
 	Language     string
-	Operator     Operator
+	Operator     config.Operator
 	IssuedAt     time.Time
 }
 

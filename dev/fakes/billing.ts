@@ -1,44 +1,82 @@
-import { addMonths } from 'date-fns/addMonths';
-import type {
-  BillingResult,
-  BillingService,
-  StorePurchase,
-} from '../../src/services';
+import type { BillingResult, BillingService } from '../../src/services';
+import type { BillingPeriod } from '../../src/services/billing';
 import { getDeviceTime, type SimulatedDevice } from './device';
+import {
+  calculateExpiry,
+  decodeReceipt,
+  encodeReceipt,
+  type StoreReceipt,
+} from './storeReceipt';
 
-/** A store that keeps one purchase in memory. It also runs in debug phone builds. */
+/** A store that keeps one purchase in the device state. It also runs in debug phone builds. */
 export function createFakeBilling(device: SimulatedDevice): BillingService {
-  let purchase: StorePurchase | null = null;
+  const getNowSec = () => Math.floor(getDeviceTime(device) / 1000);
 
-  function getResult(): BillingResult {
-    return purchase
-      ? { status: 'succeeded', purchase }
-      : { status: 'not_found' };
+  function findActiveReceipt(): StoreReceipt | undefined {
+    const { storeReceipt } = device.getState();
+    if (!storeReceipt) {
+      return undefined;
+    }
+    const receipt = decodeReceipt(storeReceipt);
+    const nowMs = getDeviceTime(device);
+    return calculateExpiry(receipt, nowMs).getTime() > nowMs
+      ? receipt
+      : undefined;
   }
 
-  async function changePurchase(
-    nextPurchase: StorePurchase | null
+  function describeReceipt(receipt: StoreReceipt | undefined): BillingResult {
+    if (!receipt) {
+      return { status: 'not_found' };
+    }
+    const purchase = {
+      period: receipt.period,
+      renewsAt: calculateExpiry(receipt, getDeviceTime(device)).toISOString(),
+      willRenew: receipt.cancelledAtSec === 0,
+      receipt: encodeReceipt(receipt),
+    };
+    return { status: 'succeeded', purchase };
+  }
+
+  /** Stands for the store's sheet: saves `receipt` unless the device simulates another outcome. */
+  async function saveReceipt(
+    receipt: StoreReceipt | undefined
   ): Promise<BillingResult> {
     const { billingOutcome } = device.getState();
     if (billingOutcome !== 'succeeded') {
       return { status: billingOutcome };
     }
-    purchase = nextPurchase;
-    return getResult();
+    if (receipt) {
+      device.update({ storeReceipt: encodeReceipt(receipt) });
+    }
+    return describeReceipt(receipt);
+  }
+
+  function subscribe(period: BillingPeriod) {
+    const receipt = findActiveReceipt();
+    if (receipt?.period === period && receipt.cancelledAtSec !== 0) {
+      return saveReceipt({ ...receipt, cancelledAtSec: 0 });
+    }
+    const purchaseId = Math.random().toString(36).slice(2);
+    return saveReceipt({
+      purchaseId,
+      period,
+      purchasedAtSec: getNowSec(),
+      cancelledAtSec: 0,
+    });
+  }
+
+  function cancel() {
+    const receipt = findActiveReceipt();
+    return saveReceipt(receipt && { ...receipt, cancelledAtSec: getNowSec() });
   }
 
   return {
-    getPlan: async () => getResult(),
-    subscribe(period) {
-      const now = getDeviceTime(device);
-      return changePurchase({
-        period,
-        renewsAt: addMonths(now, period === 'year' ? 12 : 1).toISOString(),
-        willRenew: true,
-        receipt: `${period}:${now}`,
-      });
-    },
-    cancel: () => changePurchase(purchase && { ...purchase, willRenew: false }),
-    restore: () => changePurchase(purchase),
+    getPlan: async () =>
+      device.getState().billingOutcome === 'unavailable'
+        ? { status: 'unavailable' }
+        : describeReceipt(findActiveReceipt()),
+    subscribe,
+    cancel,
+    restore: () => saveReceipt(findActiveReceipt()),
   };
 }

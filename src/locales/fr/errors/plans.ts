@@ -6,9 +6,14 @@ export const plansErrors = {
   referral_code_invalid: 'Ce code est inconnu. Vérifiez-le avec votre proche.',
   self_referral: 'C’est votre propre code. Saisissez celui de votre proche.',
   referral_already_attached: 'Vous avez déjà ajouté un code de parrainage.',
-  referral_window_closed: 'Un code ne peut être ajouté qu’avant l’ouverture du compte.',
-  balance_not_zero: 'Il reste de l’argent sur votre compte. Faites-le d’abord virer.',
-  pending_items: 'Un paiement est encore en cours. Réessayez une fois qu’il sera terminé.',
-  amount_owed: 'Vous devez encore de l’argent sur ce compte. Rechargez-le d’abord.',
-  payout_beneficiary_required: 'Choisissez un compte bancaire pour votre solde.',
+  referral_window_closed:
+    'Un code ne peut être ajouté qu’avant l’ouverture du compte.',
+  balance_not_zero:
+    'Il reste de l’argent sur votre compte. Faites-le d’abord virer.',
+  pending_items:
+    'Un paiement est encore en cours. Réessayez une fois qu’il sera terminé.',
+  amount_owed:
+    'Vous devez encore de l’argent sur ce compte. Rechargez-le d’abord.',
+  payout_beneficiary_required:
+    'Choisissez un compte bancaire pour votre solde.',
 };

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schema } from '../../../api/types';
+import { useFormat } from '../../../hooks/useFormat';
+import { useHome } from '../../../hooks/useHome';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import type { BillingPeriod } from '../../../services/billing';
+import { AppText, Banner, Button, ConfirmSheet } from '../../common';
+import type { Billing } from '../hooks/useBilling';
+import { getBilledPeriod } from '../subscription';
+
+interface PlanActionsProps {
+  subscription: Schema<'Subscription'>;
+  offerPeriod: BillingPeriod;
+  billing: Billing;
+}
+
+export function PlanActions({
+  subscription,
+  offerPeriod,
+  billing,
+}: PlanActionsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isOffline = useIsOffline();
+  const accountStatus = useHome().home?.account.status;
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const { problem, runningAction } = billing;
+  const { willRenew, currentPeriodEnd } = subscription;
+  const billedPeriod = getBilledPeriod(subscription);
+  const period = billedPeriod ?? offerPeriod;
+  const getButtonState = (action: typeof runningAction) => ({
+    busy: runningAction === action,
+    disabled:
+      isOffline ||
+      billing.isUnavailable ||
+      (runningAction !== undefined && runningAction !== action),
+  });
+
+  function cancelSubscription() {
+    setIsConfirmingCancel(false);
+    void billing.cancel();
+  }
+
+  if (
+    !willRenew &&
+    (accountStatus === 'closing' || accountStatus === 'closed')
+  ) {
+    return <Banner message={t('errors.account_closed')} />;
+  }
+
+  return (
+    <>
+      {problem && (
+        <Banner
+          tone="danger"
+          message={problem.message}
+          action={
+            problem.retry && {
+              label: t('common.retry'),
+              onPress: problem.retry,
+            }
+          }
+        />
+      )}
+      {!willRenew && !problem && (
+        <AppText variant="secondary" color="textMuted" align="center">
+          {t(`plan.offer.terms.${period}`)}
+        </AppText>
+      )}
+      {willRenew ? (
+        <Button
+          variant="secondary"
+          label={t('plan.cancel.action')}
+          onPress={() => setIsConfirmingCancel(true)}
+          {...getButtonState('cancel')}
+        />
+      ) : (
+        <Button
+          variant="premium"
+          label={
+            billedPeriod
+              ? t('plan.resume')
+              : t(`plan.offer.subscribe.${period}`)
+          }
+          onPress={() => void billing.subscribe(period)}
+          {...getButtonState('subscribe')}
+        />
+      )}
+      <Button
+        variant="text"
+        label={t('plan.restore')}
+        onPress={() => void billing.restore()}
+        {...getButtonState('restore')}
+      />
+      {currentPeriodEnd && (
+        <ConfirmSheet
+          destructive
+          visible={isConfirmingCancel}
+          title={t('plan.cancel.title')}
+          message={t('plan.cancel.message', {
+            date: format.date(currentPeriodEnd),
+          })}
+          confirmLabel={t('plan.cancel.confirm')}
+          onConfirm={cancelSubscription}
+          onClose={() => setIsConfirmingCancel(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -18,7 +18,11 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Phones do not hint glyphs, and hinting changes where text wraps.
+      args: ['--font-render-hinting=none'],
+    },
     locale: 'en-GB',
     screenshot: 'only-on-failure',
     timezoneId: 'Europe/Paris',

@@ -23,9 +23,9 @@ async function renderWithCachedHome(): Promise<TestEnvironment> {
   const environment = await renderApp();
   await screen.findByText('Hello, Camille');
   await waitFor(() =>
-    expect(environment.storage.items.get('sessionData')?.length).toBeGreaterThan(
-      1000
-    )
+    expect(
+      environment.storage.items.get('sessionData')?.length
+    ).toBeGreaterThan(1000)
   );
   return environment;
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { ConfirmationProvider } from './components/lock/components/ConfirmationProvider';
-import { i18n } from './locales/i18n';
+import { LanguageProvider } from './locales/LanguageProvider';
 import { type Services, ServicesProvider } from './services';
 import { StoreProvider } from './store/StoreProvider';
 
@@ -15,11 +14,11 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps) {
   return (
     <ServicesProvider services={services}>
-      <I18nextProvider i18n={i18n}>
+      <LanguageProvider>
         <StoreProvider>
           <ConfirmationProvider>{children}</ConfirmationProvider>
         </StoreProvider>
-      </I18nextProvider>
+      </LanguageProvider>
     </ServicesProvider>
   );
 }

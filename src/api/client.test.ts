@@ -119,7 +119,8 @@ describe('ApiClient', () => {
   });
 
   it('discards tokens that arrive after the session has closed', async () => {
-    const { client, server, onTokensRefreshed } = createClientWithExpiredToken();
+    const { client, server, onTokensRefreshed } =
+      createClientWithExpiredToken();
     server.on('post', '/tokens/refresh', () => {
       client.closeSession();
       return { accessToken: 'late', refreshToken: 'late' };

@@ -102,7 +102,8 @@ describe('useConfirmation', () => {
   });
 
   it('sends nothing when the step before sending fails', async () => {
-    const { startRequest, getSentHeaders, results } = await renderConfirmation();
+    const { startRequest, getSentHeaders, results } =
+      await renderConfirmation();
     const diskError = new Error('disk full');
     await startRequest({ beforeSend: () => Promise.reject(diskError) });
 

@@ -23,7 +23,9 @@ describe('useCountdown', () => {
     const serverOffsetMs = Date.parse(SERVER_TIME) - Date.now();
     await renderWithServices(<Countdown />, {
       now: SERVER_TIME,
-      services: { clock: { now: () => Date.now() + serverOffsetMs + 3_600_000 } },
+      services: {
+        clock: { now: () => Date.now() + serverOffsetMs + 3_600_000 },
+      },
     });
 
     await advanceTime(18_000);

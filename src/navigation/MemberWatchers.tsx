@@ -1,6 +1,8 @@
 import { CardsWatcher } from '../components/cards/CardsWatcher';
 import { NotificationsWatcher } from '../components/notifications/NotificationsWatcher';
 import { PlanWatcher } from '../components/plan/PlanWatcher';
+import { LanguageWatcher } from '../components/settings/LanguageWatcher';
+import { TopUpWatcher } from '../components/topUp/TopUpWatcher';
 import { TransfersWatcher } from '../components/transfers/TransfersWatcher';
 import { useAppSelector } from '../store/hooks';
 
@@ -13,9 +15,11 @@ export function MemberWatchers() {
   return (
     <>
       <TransfersWatcher />
+      <TopUpWatcher />
       <CardsWatcher />
       <NotificationsWatcher />
       <PlanWatcher />
+      <LanguageWatcher />
     </>
   );
 }

@@ -29,7 +29,9 @@ describe('verifyCode', () => {
   });
 
   it('resets the attempt count after the right code', async () => {
-    const { store, credentialStore } = await restoreStore({ failedAttempts: 4 });
+    const { store, credentialStore } = await restoreStore({
+      failedAttempts: 4,
+    });
 
     await store.dispatch(verifyCode('135790'));
 

@@ -8,17 +8,17 @@ import {
   TestServerError,
   TestServerTimeout,
 } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/userActions';
 import { signWithCodeKey } from '../../security/signing';
 
 const NEW_CODE = '482913';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
 const getBiometricSwitch = () =>
   screen.getByRole('switch', { name: /Unlock with your face/ });
 
-async function renderSecuritySettings(options?: Parameters<typeof renderApp>[0]) {
+async function renderSecuritySettings(
+  options?: Parameters<typeof renderApp>[0]
+) {
   const environment = await renderApp(options);
   await openRoute('SecuritySettings');
   return environment;
@@ -85,7 +85,9 @@ describe('auto-lock time', () => {
     await enterCode();
     await openRoute('SecuritySettings');
 
-    expect(screen.getByRole('radio', { name: 'After 30 seconds' })).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: 'After 30 seconds' })
+    ).toBeChecked();
   });
 });
 
@@ -125,13 +127,17 @@ describe('change code', () => {
     server.on('put', path, ({ body, headers }) => {
       const header = headers['x-confirmation']!;
       const request = { method: 'PUT', path, body } as const;
-      if (header !== signWithCodeKey(request, header.split(':')[1]!, body.codeKey)) {
+      if (
+        header !== signWithCodeKey(request, header.split(':')[1]!, body.codeKey)
+      ) {
         throw new TestServerError(403, 'invalid_signature');
       }
     });
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Your code has been changed')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Your code has been changed')
+    ).toBeOnTheScreen();
   });
 });

@@ -8,12 +8,10 @@ import {
   TestServerError,
   TestServerTimeout,
 } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/userActions';
 import { TEST_OTP } from '../../../dev/testServer/routes/onboarding';
 
 const NEW_CODE = '482913';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderSetAppLock(biometryType: DeviceState['biometryType']) {
   const environment = await renderApp({

@@ -5,15 +5,8 @@ import {
   SYSTEM_SETTINGS_URL,
 } from '../../../dev/fakes/device';
 import { renderApp, TestServerError } from '../../../dev/testing';
+import { pressButton, typeText } from '../../../dev/testing/userActions';
 import { buildProspect } from '../../../dev/testServer/routes/onboarding';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function openNameStep(device?: Partial<DeviceState>) {
   let user = buildProspect();
@@ -34,8 +27,8 @@ async function openNameStep(device?: Partial<DeviceState>) {
 }
 
 async function submitName(dateOfBirth = '1990-05-17') {
-  typeText('First name', 'Camille');
-  typeText('Last name', 'Martin');
+  await typeText('First name', 'Camille');
+  await typeText('Last name', 'Martin');
   await pressButton(/^Date of birth/);
   fireEvent.changeText(screen.getByTestId('date-picker'), dateOfBirth);
   await pressButton('Continue');
@@ -44,9 +37,9 @@ async function submitName(dateOfBirth = '1990-05-17') {
 async function openDocumentStep(device?: Partial<DeviceState>) {
   const environment = await openNameStep(device);
   await submitName();
-  typeText('Street and number', '12 rue des Lilas');
-  typeText('Postcode', '69003');
-  typeText('City', 'Lyon');
+  await typeText('Street and number', '12 rue des Lilas');
+  await typeText('Postcode', '69003');
+  await typeText('City', 'Lyon');
   await pressButton('Continue');
   return environment;
 }
@@ -85,7 +78,7 @@ describe('details', () => {
     await openDocumentStep();
 
     await pressButton(/^Issuing country/);
-    typeText('Search', 'Germany');
+    await typeText('Search', 'Germany');
     fireEvent.press(await screen.findByRole('radio', { name: 'Germany' }));
 
     expect(screen.getByText(/issued by the country where/)).toBeOnTheScreen();
@@ -101,7 +94,7 @@ describe('details', () => {
 
   it('asks before discarding typed values', async () => {
     await openNameStep();
-    typeText('First name', 'Camille');
+    await typeText('First name', 'Camille');
 
     await pressButton('Back');
     await pressButton('Leave');
@@ -118,7 +111,9 @@ describe('upload', () => {
 
     await screen.findByText('Checking your identity');
     const [request] = server.getRequests('post', '/kyc');
-    expect(Object.fromEntries(request?.body as Iterable<[string, unknown]>)).toEqual({
+    expect(
+      Object.fromEntries(request?.body as Iterable<[string, unknown]>)
+    ).toEqual({
       firstName: 'Camille',
       lastName: 'Martin',
       dateOfBirth: '1990-05-17',
@@ -144,7 +139,9 @@ describe('upload', () => {
   it('returns to the step of a field that the server refuses', async () => {
     const { server } = await openCameraStep();
     server.on('post', '/kyc', () => {
-      throw new TestServerError(422, 'invalid_address', { field: 'postalCode' });
+      throw new TestServerError(422, 'invalid_address', {
+        field: 'postalCode',
+      });
     });
 
     await submitPhotos();

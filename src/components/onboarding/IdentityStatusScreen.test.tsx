@@ -1,11 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/userActions';
 import { buildUser } from '../../../dev/testServer/routes/onboarding';
 import type { Schema } from '../../api/types';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderStatus(user: Partial<Schema<'Me'>>) {
   return renderApp({
@@ -22,7 +20,9 @@ describe('IdentityStatusScreen', () => {
 
     await act(async () => server.emit({ type: 'user_changed' }));
 
-    expect(await screen.findByText('Welcome to Florin, Camille')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Welcome to Florin, Camille')
+    ).toBeOnTheScreen();
   });
 
   it('asks for the notification permission from Notify me', async () => {
@@ -49,7 +49,9 @@ describe('IdentityStatusScreen', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByLabelText('Last name')).toHaveDisplayValue('Martin');
+    expect(await screen.findByLabelText('Last name')).toHaveDisplayValue(
+      'Martin'
+    );
   });
 
   it('offers support instead of a fourth try', async () => {

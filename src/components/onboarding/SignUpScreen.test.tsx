@@ -1,20 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, TestServerError } from '../../../dev/testing';
+import { pressButton, typeText } from '../../../dev/testing/userActions';
 import {
   TEST_OTP,
   TEST_PASSWORD,
 } from '../../../dev/testServer/routes/onboarding';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function typeText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
 
 async function chooseCountry(name: string) {
   const environment = await renderApp({ session: 'signedOut' });
@@ -47,19 +38,26 @@ async function openOtpStep() {
 }
 
 describe('country', () => {
-  it.each(['United States', 'Switzerland', 'Monaco'])('blocks %s', async (name) => {
-    await chooseCountry(name);
+  it.each(['United States', 'Switzerland', 'Monaco'])(
+    'blocks %s',
+    async (name) => {
+      await chooseCountry(name);
 
-    expect(
-      screen.getByText('Only EEA and UK residents can open an account')
-    ).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
-  });
+      expect(
+        screen.getByText('Only EEA and UK residents can open an account')
+      ).toBeOnTheScreen();
+      expect(
+        await screen.findByRole('button', { name: 'Continue' })
+      ).toBeDisabled();
+    }
+  );
 
   it.each(['United Kingdom', 'Martinique'])('accepts %s', async (name) => {
     await chooseCountry(name);
 
-    expect(await screen.findByRole('button', { name: 'Continue' })).toBeEnabled();
+    expect(
+      await screen.findByRole('button', { name: 'Continue' })
+    ).toBeEnabled();
   });
 });
 
@@ -81,14 +79,17 @@ describe('details', () => {
     ['Mobile number', '0612', 'Enter a valid mobile number'],
     ['Password', 'seven77', 'Use at least 8 characters'],
     ['Password', 'é'.repeat(37), /^Use at most 72/],
-  ])('refuses %s %s and sends nothing', async (label, text, expectedMessage) => {
-    const { server } = await fillDetails({ [label]: text });
+  ])(
+    'refuses %s %s and sends nothing',
+    async (label, text, expectedMessage) => {
+      const { server } = await fillDetails({ [label]: text });
 
-    await pressButton('Continue');
+      await pressButton('Continue');
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(server.getRequests('post', '/signup')).toEqual([]);
-  });
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      expect(server.getRequests('post', '/signup')).toEqual([]);
+    }
+  );
 
   it('sends the referral code', async () => {
     const { server } = await fillDetails();

@@ -11,6 +11,7 @@ import {
   Panel,
   Screen,
 } from '../../common';
+import { NotificationOffer } from './NotificationOffer';
 import { ProspectMenu } from './ProspectMenu';
 import { ReferralCodeLink } from './ReferralCodeLink';
 
@@ -21,7 +22,11 @@ export function IdentityPending() {
   const { t } = useTranslation();
 
   return (
-    <Screen leading="none" headerRight={<ProspectMenu />}>
+    <Screen
+      leading="none"
+      headerRight={<ProspectMenu />}
+      footer={<NotificationOffer />}
+    >
       <OfflineBanner />
       <Hero
         icon={ScanFace}

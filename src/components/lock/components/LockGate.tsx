@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ContentCoveredContext } from '../../../hooks/useIsContentCovered';
 import { useAppSelector } from '../../../store/hooks';
 import { useAutoLock } from '../hooks/useAutoLock';
 import { LockScreen } from '../LockScreen';
@@ -24,7 +25,11 @@ export function LockGate({ children }: { children: ReactNode }) {
       >
         {children}
       </View>
-      {isLocked && <LockScreen />}
+      {isLocked && (
+        <ContentCoveredContext value={false}>
+          <LockScreen />
+        </ContentCoveredContext>
+      )}
     </>
   );
 }

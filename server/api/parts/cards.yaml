@@ -471,7 +471,7 @@ components:
         refundedMinor: { type: integer, format: int64, description: The sum of the refunds of this purchase. }
     Challenge:
       type: object
-      required: [id, cardId, card, merchant, amountMinor, currency, result, createdAt, expiresAt, serverTime]
+      required: [id, cardId, card, merchant, amountMinor, currency, result, createdAt, expiresAt]
       properties:
         id: { type: string, format: uuid }
         cardId: { type: string, format: uuid }
@@ -487,7 +487,6 @@ components:
         transactionId: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
-        serverTime: { type: string, format: date-time }
     ChallengeList:
       type: object
       required: [items]

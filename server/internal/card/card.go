@@ -59,6 +59,13 @@ const (
 // liveCondition selects the cards whose status is not final. The partial indexes repeat it.
 const liveCondition = "status NOT IN ('lost', 'expired', 'cancelled')"
 
+// spentColumn sums what counts toward the limit of a row of cards since its parameter, the
+// start of the month: holds and clearings, without fees. A refund does not restore the limit.
+const spentColumn = `(
+	SELECT coalesce(sum(amount_minor), 0)::bigint FROM card_authorizations
+	WHERE card_id = cards.id AND created_at >= ? AND status IN ('held', 'cleared')
+) AS spent_minor`
+
 // Card is a virtual or physical payment card. An account has at most one live card of each type.
 type Card struct {
 	ID        uuid.UUID
@@ -81,6 +88,9 @@ type Card struct {
 
 	IsClosedAtPartner bool
 	CreatedAt         time.Time
+
+	// SpentMinor is the used part of this month's limit. Queries compute it with spentColumn.
+	SpentMinor int64 `gorm:"->"`
 }
 
 // FormatExpiry returns the month of ValidUntil as MM/YY.
@@ -146,7 +156,7 @@ func newCard(id, accountID uuid.UUID, cardType Type, now time.Time) *Card {
 
 func getCard(db *gorm.DB, accountID, id uuid.UUID, now time.Time) (*Card, error) {
 	var card Card
-	if err := db.Take(&card, "id = ? AND account_id = ?", id, accountID).Error; err != nil {
+	if err := db.Select("*, "+spentColumn, clock.StartOfMonth(now)).Take(&card, "id = ? AND account_id = ?", id, accountID).Error; err != nil {
 		return nil, database.WrapLookupError(err, "card", id)
 	}
 	card.applyExpiry(now)

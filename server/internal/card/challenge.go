@@ -14,7 +14,7 @@ import (
 )
 
 // TaskReportChallenge is the task type of ReportChallenge.
-const TaskReportChallenge = "card:report_challenge"
+const TaskReportChallenge = "card:report-challenge"
 
 const (
 	challengeDuration       = 5 * time.Minute

@@ -25,7 +25,7 @@ const (
 )
 
 // findDeclineReason returns the first rule that payment breaks, or "".
-func findDeclineReason(account *ledger.Account, card *Usage, payment Payment, feeMinor int64) DeclineReason {
+func findDeclineReason(account *ledger.Account, card *Card, payment Payment, feeMinor int64) DeclineReason {
 	switch {
 	case account.Status == ledger.AccountFrozen:
 		return ReasonAccountFrozen

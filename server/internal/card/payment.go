@@ -51,7 +51,7 @@ type paymentUpdate struct {
 	now     time.Time
 	payment Payment
 	account *ledger.Account
-	card    *Usage
+	card    *Card
 	// category is the first category of a new transaction.
 	category ledger.Category
 	// authorization is new, with an empty Status, when this is the payment's first event.
@@ -66,6 +66,9 @@ type paymentUpdate struct {
 
 // updatePayment runs change in one database transaction and then announces its effects.
 func (s *Service) updatePayment(ctx context.Context, payment Payment, change func(*paymentUpdate) error) error {
+	if (payment.OriginalAmountMinor == 0) != (payment.OriginalCurrency == "") {
+		return apperror.Invalid(apperror.CodeInvalidRequest, "originalAmountMinor and originalCurrency must be given together").WithField("originalCurrency")
+	}
 	update := &paymentUpdate{now: s.Clock.Now(), payment: payment}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		update.tx = tx
@@ -105,7 +108,7 @@ func (u *paymentUpdate) loadState() (err error) {
 		return err
 	}
 	var state struct {
-		Usage           `gorm:"embedded"`
+		Card            `gorm:"embedded"`
 		AuthorizationID *uuid.UUID
 		Category        ledger.Category
 	}
@@ -118,7 +121,7 @@ func (u *paymentUpdate) loadState() (err error) {
 		return apperror.Invalid(apperror.CodeInvalidRequest, "currency=%s, expected %s", payment.Currency, u.account.Currency).WithField("currency")
 	}
 	state.applyExpiry(u.now)
-	u.card, u.category = &state.Usage, state.Category
+	u.card, u.category = &state.Card, state.Category
 
 	if state.AuthorizationID == nil {
 		u.authorization = &Authorization{ID: database.NewID(), Payment: payment, CreatedAt: u.now}

@@ -23,11 +23,6 @@ type PaymentDetails struct {
 	RefundedMinor int64
 }
 
-// GetCard returns one card of an account, in any status.
-func (s *Service) GetCard(ctx context.Context, accountID, id uuid.UUID) (*Card, error) {
-	return getCard(s.DB.WithContext(ctx), accountID, id, s.Clock.Now())
-}
-
 // GetPaymentDetails returns the details of a card or ATM transaction.
 func (s *Service) GetPaymentDetails(ctx context.Context, accountID, transactionID uuid.UUID) (PaymentDetails, error) {
 	db := s.DB.WithContext(ctx)

@@ -641,6 +641,7 @@ components:
       required: [email]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
+        language: { $ref: '#/components/schemas/Language' }
     PasswordReset:
       type: object
       additionalProperties: false

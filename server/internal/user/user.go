@@ -110,9 +110,9 @@ func SetPasswordHash(tx *gorm.DB, id uuid.UUID, passwordHash []byte) error {
 	return update(tx, id, map[string]any{"password_hash": passwordHash})
 }
 
-// Restrict makes CheckNotRestricted fail before until.
-func Restrict(tx *gorm.DB, id uuid.UUID, until time.Time) error {
-	return update(tx, id, map[string]any{"restricted_until": until})
+// ResetPasswordHash is SetPasswordHash that also makes CheckNotRestricted fail before restrictedUntil.
+func ResetPasswordHash(tx *gorm.DB, id uuid.UUID, passwordHash []byte, restrictedUntil time.Time) error {
+	return update(tx, id, map[string]any{"password_hash": passwordHash, "restricted_until": restrictedUntil})
 }
 
 func findOne(db *gorm.DB, condition string, value any) (User, error) {

@@ -12,7 +12,9 @@ import (
 	"gorm.io/gorm"
 
 	"florin/server/internal/apperror"
+	"florin/server/internal/database"
 	"florin/server/internal/otp"
+	"florin/server/internal/secret"
 	"florin/server/internal/user"
 )
 
@@ -109,6 +111,11 @@ func (s *Service) SetBiometricKey(ctx context.Context, sessionID uuid.UUID, enco
 // RemoveBiometricKey deletes the biometric key of a session. The request must be confirmed.
 func (s *Service) RemoveBiometricKey(ctx context.Context, sessionID uuid.UUID) error {
 	return updateSession(s.DB.WithContext(ctx), sessionID, "biometric_public_key", nil)
+}
+
+// ReencryptCodeKeys moves every code key to the current encryption key and returns how many it changed.
+func ReencryptCodeKeys(db *gorm.DB, keyring *secret.Keyring) (int, error) {
+	return database.ReencryptColumn(db, keyring, "sessions", "encrypted_code_key")
 }
 
 func (s *Service) checkRepeatedRegistration(principal Principal, codeKey []byte) error {

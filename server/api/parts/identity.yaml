@@ -289,7 +289,7 @@ paths:
       summary: List the signed-in devices
       responses:
         '200':
-          description: The current device first, then by latest activity.
+          description: The devices, latest activity first.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/DeviceList' }

@@ -43,7 +43,7 @@ func (s *Service) Approve(ctx context.Context, userID uuid.UUID, operator string
 	if err != nil {
 		return err
 	}
-	virtualCard, err := s.Cards.RequestVirtualCard(ctx, u)
+	virtualCard, err := s.Cards.RequestVirtualCard(ctx, u.ID, u.FormatFullName(), u.Currency)
 	if err != nil {
 		return err
 	}

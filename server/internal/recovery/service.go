@@ -10,6 +10,7 @@ import (
 
 	"florin/server/internal/apperror"
 	"florin/server/internal/auth"
+	"florin/server/internal/card"
 	"florin/server/internal/clock"
 	"florin/server/internal/message"
 	"florin/server/internal/otp"
@@ -19,18 +20,12 @@ import (
 // Both codes of a reset reach a stolen, unlocked phone, so its owner gets a day to react.
 const restrictionDuration = 24 * time.Hour
 
-// CardFreezer freezes the active cards of a user, if there are any.
-type CardFreezer interface {
-	FreezeAll(ctx context.Context, userID uuid.UUID) error
-}
-
 // Service runs the recovery flows.
 type Service struct {
 	DB    *gorm.DB
 	Clock clock.Clock
 	Auth  *auth.Service
 	OTP   *otp.Service
-	Cards CardFreezer
 }
 
 // StartPasswordReset sends the e-mail code. An unknown address gets a verification that behaves
@@ -109,14 +104,13 @@ func (s *Service) StartLostPhoneReport(ctx context.Context, email, password stri
 // CompleteLostPhoneReport freezes the cards and revokes every session.
 func (s *Service) CompleteLostPhoneReport(ctx context.Context, verification otp.Verification) error {
 	userID := *verification.UserID
-	// The code is consumed last, so that the user can submit it again after a failure.
-	if err := s.Cards.FreezeAll(ctx, userID); err != nil {
-		return err
-	}
 	var revokedIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		u, err := otp.ConsumeForUser(tx, verification)
 		if err != nil {
+			return err
+		}
+		if err := card.FreezeAll(tx, userID); err != nil {
 			return err
 		}
 		if revokedIDs, err = auth.RevokeSessions(tx, userID); err != nil {

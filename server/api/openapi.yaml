@@ -973,7 +973,7 @@ paths:
       summary: List the signed-in devices
       responses:
         '200':
-          description: The current device first, then by latest activity.
+          description: The devices, latest activity first.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/DeviceList' }
@@ -2251,6 +2251,7 @@ components:
       required: [ email ]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
+        language: { $ref: '#/components/schemas/Language' }
     PasswordReset:
       type: object
       additionalProperties: false

@@ -45,7 +45,7 @@ func (a *App) wireOnboarding() {
 	d, services := a.dependencies, a.Services
 	services.Onboarding = &onboarding.Service{
 		DB: d.DB, Clock: d.Clock, Keyring: a.keyring, Limiter: a.limiter, Auth: services.Auth, OTP: services.OTP,
-		Referrals: services.Referrals, Notifications: services.Notifications, Issuer: a.partner,
+		Cards: services.Cards, Referrals: services.Referrals, Notifications: services.Notifications, Issuer: a.partner,
 		Uploads: semaphore.NewWeighted(onboarding.MaxConcurrentUploadCount),
 	}
 }

@@ -11,6 +11,7 @@ import (
 
 	"florin/server/internal/apperror"
 	"florin/server/internal/audit"
+	"florin/server/internal/card"
 	"florin/server/internal/ledger"
 	"florin/server/internal/message"
 	"florin/server/internal/notification"
@@ -42,6 +43,10 @@ func (s *Service) Approve(ctx context.Context, userID uuid.UUID, operator string
 	if err != nil {
 		return err
 	}
+	virtualCard, err := s.Cards.RequestVirtualCard(ctx, u.ID, u.FormatFullName(), u.Currency)
+	if err != nil {
+		return err
+	}
 
 	var referralOutcome referral.Outcome
 	isRepeated := false
@@ -56,6 +61,9 @@ func (s *Service) Approve(ctx context.Context, userID uuid.UUID, operator string
 			return err
 		}
 		if err := openAccount(tx, u, bankDetails, now); err != nil {
+			return err
+		}
+		if err := card.StoreCard(tx, virtualCard); err != nil {
 			return err
 		}
 		referralOutcome, err = referral.Qualify(tx, u, now)

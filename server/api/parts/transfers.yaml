@@ -267,6 +267,7 @@ components:
         contact: { type: string, maxLength: 320, example: lea@example.com }
     Payee:
       type: object
+      description: Has `recipientUserId`, `beneficiary` or `phoneNumber`, or none of them once the member or beneficiary is deleted.
       required: [type, name, receiveCurrency]
       properties:
         type: { $ref: '#/components/schemas/TransferType' }
@@ -297,7 +298,7 @@ components:
         accountNumber: { type: string, maxLength: 100 }
     Beneficiary:
       type: object
-      required: [id, userId, name, country, transferType, referenceMaxLength]
+      required: [id, userId, name, country, formattedAccount, transferType, referenceMaxLength]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
@@ -308,6 +309,7 @@ components:
         sortCode: { type: string }
         bankCode: { type: string }
         accountNumber: { type: string }
+        formattedAccount: { type: string, description: 'The IBAN, or the bank code and account number, formatted for display.' }
         transferType: { $ref: '#/components/schemas/TransferType' }
         referenceMaxLength: { type: integer }
     BeneficiaryList:
@@ -326,10 +328,10 @@ components:
     PhoneOfferSearch:
       type: object
       additionalProperties: false
-      required: [country, phoneNumber]
+      required: [phoneNumber]
       properties:
         country: { $ref: '#/components/schemas/DestinationCountry' }
-        phoneNumber: { type: string, maxLength: 40, example: '+33612345678' }
+        phoneNumber: { type: string, maxLength: 40, example: '+33612345678', description: A national number needs `country`. }
     PhoneOffer:
       type: object
       required: [id, priceMinor, receiveAmountMinor, receiveCurrency, receiveExponent]
@@ -421,14 +423,14 @@ components:
         duplicateSentAt: { type: string, format: date-time, description: 'When the same payee got the same amount, if within the last 10 minutes.' }
     Transfer:
       type: object
-      required: [id, type, status, isInstant, payeeName, amountMinor, feeMinor, totalMinor, sendCurrency, receiveAmountMinor, receiveCurrency, receiveExponent, createdAt, expiresAt]
+      required: [id, type, status, isInstant, payee, amountMinor, feeMinor, totalMinor, sendCurrency, receiveAmountMinor, receiveCurrency, receiveExponent, createdAt, expiresAt]
       properties:
         id: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/TransferType' }
         status: { type: string, enum: [draft, submitted, completed, failed] }
         failureReason: { type: string, enum: [not_sent, rejected, returned] }
-        payeeName: { type: string }
-        payeeAccount: { type: string, description: 'The IBAN, or the bank code and account number.' }
+        payee: { $ref: '#/components/schemas/Payee' }
+        payeeAccount: { type: string, description: 'The IBAN, or the bank code and account number, formatted for display.' }
         recipientUserId: { type: string, format: uuid }
         beneficiaryId: { type: string, format: uuid, description: Absent once the beneficiary is deleted. }
         phoneNumber: { type: string }

@@ -1,9 +1,14 @@
 package main
 
-import "florin/server/internal/app"
+import (
+	"florin/server/internal/app"
+	"florin/server/internal/config"
+)
 
-type transferSettings struct{}
+type transferSettings struct {
+	RatesURL string `env:"FX_RATES_URL,notEmpty"`
+}
 
-func newTransferDependencies(transferSettings) (app.TransferDependencies, error) {
-	return app.TransferDependencies{}, nil
+func newTransferDependencies(settings transferSettings) (app.TransferDependencies, error) {
+	return app.TransferDependencies{RatesURL: settings.RatesURL}, config.CheckSecureURL("FX_RATES_URL", settings.RatesURL)
 }

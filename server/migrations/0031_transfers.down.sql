@@ -1,0 +1,3 @@
+DROP TABLE transfers;
+DROP TABLE quotes;
+DROP TABLE beneficiaries;

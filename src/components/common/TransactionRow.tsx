@@ -11,6 +11,7 @@ import {
   getAmountDisplay,
   translateFailureReason,
   translateStatus,
+  translateTitle,
 } from './transactionDisplay';
 import { TransactionIcon } from './TransactionIcon';
 
@@ -42,10 +43,10 @@ export const TransactionRow = memo(function TransactionRowView({
 }: TransactionRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, counterparty, currency, feeMinor, status, createdAt } =
-    transaction;
+  const { id, currency, feeMinor, status, createdAt } = transaction;
   const { amountMinor, showPlus, color, struckThrough } =
     getAmountDisplay(transaction);
+  const title = translateTitle(t, transaction);
   const amount = format.money(amountMinor, currency, { showPlus });
   const fee =
     feeMinor > 0 &&
@@ -59,16 +60,14 @@ export const TransactionRow = memo(function TransactionRowView({
 
   return (
     <Row
-      aria-label={[counterparty, amount, fee, description]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[title, amount, fee, description].filter(Boolean).join(', ')}
       onPress={() => onPress(id)}
     >
       <TransactionIcon transaction={transaction} />
       <View style={styles.text}>
         <View style={styles.line}>
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
-            {counterparty}
+            {title}
           </AppText>
           <AppText
             variant="bodyStrong"

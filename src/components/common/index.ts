@@ -66,8 +66,8 @@ export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export {
   getAmountDisplay,
-  translateFailureReason,
   translateStatus,
+  translateTitle,
 } from './transactionDisplay';
 export { TransactionIcon } from './TransactionIcon';
 export { TransactionRow } from './TransactionRow';

@@ -40,6 +40,10 @@ export function DebitCardScreen({
   const amount = format.money(amountMinor, currency);
 
   async function submitCard(card: DebitCard) {
+    // The return key can submit while the button is disabled.
+    if (isOffline) {
+      return undefined;
+    }
     const attempt = { idempotencyKey, amountMinor, currency };
     try {
       await submitTopUp(attempt, {
@@ -81,7 +85,7 @@ export function DebitCardScreen({
         >
           <OfflineBanner />
           {submitError ? <Banner tone="danger" message={submitError} /> : null}
-          <DebitCardFields onSubmit={() => !isOffline && handleSubmit()} />
+          <DebitCardFields />
           <Banner icon={Lock} message={t('topUp.card.privacy')} />
         </Screen>
       )}

@@ -38,6 +38,7 @@ export const common: typeof english = {
   codeProgress: 'Chiffres saisis\u00a0: {{filledCount}} sur {{length}}',
   pagePosition: 'Page {{position}} sur {{total}}',
   cardEnding: 'Carte se terminant par {{last4}}',
+  topUpTitle: 'Recharge {{card}}',
   categories: {
     groceries: 'Courses',
     eating_out: 'Restaurants',

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
@@ -10,6 +11,7 @@ import {
   Skeleton,
   SkeletonRows,
   TransactionIcon,
+  translateTitle,
 } from '../../common';
 
 const ICON_SIZE = 72;
@@ -19,12 +21,13 @@ export function TransactionSummary({
 }: {
   transaction: Schema<'Transaction'>;
 }) {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View style={styles.summary}>
       <TransactionIcon transaction={transaction} size={ICON_SIZE} />
       <AppText role="heading" variant="section" align="center">
-        {transaction.counterparty}
+        {translateTitle(t, transaction)}
       </AppText>
       <AmountText
         {...getAmountDisplay(transaction)}

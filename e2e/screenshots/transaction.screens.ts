@@ -1,0 +1,44 @@
+import { expect, test } from './fixtures';
+
+test('a card payment and its category', async ({
+  app,
+  page,
+  devServer,
+  t,
+  capture,
+}) => {
+  const { userId } = await app.openAsMember({ balanceMinor: 10000 });
+  await devServer.post('/dev/card-payments', {
+    userId,
+    kind: 'card',
+    merchant: 'Marché Bastille',
+    amountMinor: 2380,
+    requires3ds: false,
+  });
+  await app.pressButton(/^Marché Bastille/);
+  await expect(app.getText(t('cards.payment.paidWith'))).toBeVisible();
+  await capture('card-payment');
+
+  await app.pressButton(t('transaction.category'));
+  await page
+    .getByRole('radio', { name: t('common.categories.leisure') })
+    .click();
+  await capture('category');
+
+  await app.pressButton(t('common.save'));
+  await expect(app.getText(t('transaction.categorySheet.saved'))).toBeVisible();
+  await capture('category-saved');
+});
+
+test('an incoming bank transfer', async ({ app, devServer, t, capture }) => {
+  const { userId } = await app.openAsMember();
+  await devServer.post('/dev/bank-credits', {
+    userId,
+    amountMinor: 185000,
+    senderName: 'Studio Lumen',
+    reference: 'Salary',
+  });
+  await app.pressButton(/^Studio Lumen/);
+  await expect(app.getText(t('transaction.reference'))).toBeVisible();
+  await capture('bank-credit');
+});

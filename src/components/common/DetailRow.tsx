@@ -25,7 +25,7 @@ export function DetailRow({
   disabled,
 }: DetailRowProps) {
   return (
-    <Row onPress={onPress} disabled={disabled}>
+    <Row aria-label={`${label} ${value}`} onPress={onPress} disabled={disabled}>
       {/* A static row is one element for screen readers, as a pressable row is. */}
       <View accessible={!onPress} style={styles.content}>
         <AppText color="textMuted" style={styles.label}>

@@ -49,6 +49,8 @@ export default defineConfig(({ command }) => ({
     extensions: webExtensions,
   },
   optimizeDeps: {
+    // The optimizer parses each entry file before any plugin can strip its Flow.
+    exclude: ['react-native-confetti-cannon'],
     rolldownOptions: {
       external,
       plugins: [compileFlowPackages()],

@@ -115,7 +115,7 @@ export class TestServer {
       status,
       statusText: '',
       // Serialized so that the app and the route handlers share no objects.
-      data: data instanceof ArrayBuffer ? data : JSON.stringify(data),
+      data: data instanceof ArrayBuffer ? data : (JSON.stringify(data) ?? ''),
       headers: { 'x-server-time': new Date(this.clock.now()).toISOString() },
       config,
     });

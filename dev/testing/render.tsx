@@ -27,10 +27,13 @@ import {
   type TestEnvironmentOptions,
 } from './createTestEnvironment';
 
-interface RenderAppOptions extends TestEnvironmentOptions {
+interface RenderOptions extends TestEnvironmentOptions {
+  lockPrefs?: Partial<LockPrefs>;
+}
+
+interface RenderAppOptions extends RenderOptions {
   /** The default is `unlocked`. */
   session?: 'signedOut' | 'prospect' | 'locked' | 'unlocked';
-  lockPrefs?: Partial<LockPrefs>;
 }
 
 export const TEST_TOKENS = {
@@ -40,7 +43,7 @@ export const TEST_TOKENS = {
 
 function storeSession(
   { credentialStore, storage }: TestEnvironment,
-  stored = buildSignedInDevice(TEST_TOKENS)
+  stored: ReturnType<typeof buildSignedInDevice>
 ) {
   Object.entries(stored.keychain).forEach(([key, value]) =>
     credentialStore.items.set(key, value)
@@ -61,10 +64,10 @@ function Unlocked({ children }: { children: ReactNode }) {
 /** Renders one component, without the app's navigator, in an unlocked session. */
 export async function renderWithServices(
   element: ReactElement,
-  options?: TestEnvironmentOptions
+  { lockPrefs, ...options }: RenderOptions = {}
 ): Promise<TestEnvironment> {
   const environment = createTestEnvironment(options);
-  storeSession(environment);
+  storeSession(environment, buildSignedInDevice(TEST_TOKENS, lockPrefs));
 
   function Wrapper({ children }: { children: ReactNode }) {
     return (

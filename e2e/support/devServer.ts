@@ -8,6 +8,9 @@ export interface MemberOptions {
   plan?: 'free' | 'premium';
   firstName?: string;
   lastName?: string;
+  language?: 'en' | 'fr';
+  deviceId?: string;
+  deviceName?: string;
 }
 
 export interface Member {
@@ -18,6 +21,9 @@ export interface Member {
   accessToken: string;
   refreshToken: string;
   codeKey: string;
+  referralCode: string;
+  sessionId: string;
+  enrollmentToken: string;
 }
 
 export interface DevServer extends DevApi {

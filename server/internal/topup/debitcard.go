@@ -1,6 +1,7 @@
 package topup
 
 import (
+	"strings"
 	"time"
 
 	"florin/server/internal/apperror"
@@ -24,7 +25,7 @@ func (c DebitCard) validate(now time.Time) error {
 	if !hasValidLuhnChecksum(c.Number) {
 		return apperror.Invalid(CodeInvalidCardNumber, "card number fails the Luhn check").WithField("card.number")
 	}
-	expiryMonth, err := time.Parse("01/06", c.Expiry)
+	expiryMonth, err := time.Parse("01/2006", strings.Replace(c.Expiry, "/", "/20", 1))
 	if err != nil || !now.Before(clock.StartOfNextMonth(expiryMonth)) {
 		return apperror.Invalid(CodeDebitCardExpired, "card expiry is in the past").WithField("card.expiry")
 	}

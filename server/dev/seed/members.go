@@ -21,7 +21,7 @@ var Logins = []devserver.Login{
 }
 
 func (h *history) addMembers() {
-	h.addMember(&h.camille, Logins[0], devserver.MemberOptions{FirstName: "Camille", LastName: "Martin", ResidenceCountry: "FR", Phone: "+33639980001"})
+	h.addMember(&h.camille, Logins[0], devserver.MemberOptions{FirstName: "Camille", LastName: "Martin", ResidenceCountry: "FR", Phone: "+33612345678"})
 	h.addMember(&h.lea, Logins[1], devserver.MemberOptions{FirstName: "Léa", LastName: "Bernard", ResidenceCountry: "BE", Phone: "+32470123456"})
 	h.addMember(&h.oliver, Logins[2], devserver.MemberOptions{FirstName: "Oliver", LastName: "Hughes", ResidenceCountry: "GB", Phone: "+447400123456"})
 }

@@ -6,9 +6,7 @@ const WRONG_CODE = '111222';
 
 test('lock screen', async ({ app, capture, devServer, t }) => {
   const member = await devServer.createMember();
-  await app.install(
-    buildSignedInDevice(member, { biometricsOn: true })
-  );
+  await app.install(buildSignedInDevice(member, { biometricsOn: true }));
   await expect(app.getButton(t('lock.unlockWith.face'))).toBeVisible();
   await capture('enter-code');
   await app.enterCode(WRONG_CODE);

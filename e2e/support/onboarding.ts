@@ -56,7 +56,9 @@ export class Onboarding {
   async chooseCountry(name: string) {
     const { app, t } = this;
     await app.pressButton(t('onboarding.country.label'));
-    await app.page.getByRole('textbox', { name: t('common.search') }).fill(name);
+    await app.page
+      .getByRole('textbox', { name: t('common.search') })
+      .fill(name);
     await app.page.getByRole('radio', { name, exact: true }).click();
     await expect(app.page.getByRole('dialog')).toBeHidden();
   }
@@ -72,10 +74,10 @@ export class Onboarding {
     const field = this.getField(this.t(`onboarding.otp.label.${channel}`));
     await expect(field).toBeVisible();
     const readCode = async () => {
-      const { items } = await this.devServer.get<{ items: { body: string }[] }>(
-        `/dev/messages?to=${encodeURIComponent(destination)}`
-      );
-      return items[0]?.body.match(/\b\d{6}\b/)?.[0];
+      const { items } = await this.devServer.get<{
+        items: { code?: string }[];
+      }>(`/dev/messages?to=${encodeURIComponent(destination)}`);
+      return items[0]?.code;
     };
     await expect.poll(readCode).toBeDefined();
     await field.fill((await readCode())!);

@@ -29,7 +29,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 ) => {
   const { client } = extra as { client: ApiClient };
   try {
-    return { data: await client.send(request) };
+    // RTK Query refuses undefined data, which a 204 can produce.
+    return { data: (await client.send<unknown>(request)) ?? null };
   } catch (error) {
     return { error: convertToApiError(error) };
   }

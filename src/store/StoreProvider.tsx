@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { persistStore } from 'redux-persist';
 
+import { api } from '../api/api';
 import { type Services, useServices } from '../services';
 import { createAppStore } from './createAppStore';
 import { StoreDependenciesContext } from './hooks';
@@ -16,6 +17,12 @@ async function loadStore(services: Services): Promise<LoadedStore> {
   return { store, dependencies };
 }
 
+/** Stops the requests and cache timers of a store that the error boundary has unmounted. */
+function disposeStore({ store, dependencies }: LoadedStore) {
+  dependencies.client.closeSession();
+  store.dispatch(api.util.resetApiState());
+}
+
 /** Renders `children` once the saved session and its cache are loaded. */
 export function StoreProvider({ children }: { children: ReactNode }) {
   const services = useServices();
@@ -23,7 +30,11 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   const [loadError, setLoadError] = useState<unknown>();
 
   useEffect(() => {
-    loadStore(services).then(setLoaded, setLoadError);
+    const loading = loadStore(services);
+    loading.then(setLoaded, setLoadError);
+    return () => {
+      loading.then(disposeStore, () => {});
+    };
   }, [services]);
 
   if (loadError) {

@@ -3,7 +3,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer } from 'redux-persist';
+import { persistReducer } from 'redux-persist';
 
 import { api } from '../api/api';
 import { ApiClient } from '../api/client';
@@ -47,7 +47,9 @@ function createStore(dependencies: StoreDependencies) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
-        serializableCheck: { ignoredActions: [PERSIST] },
+        // These development checks walk the whole cache on each action, which stalls long lists.
+        immutableCheck: false,
+        serializableCheck: false,
       }).concat(api.middleware),
   });
 }

@@ -41,7 +41,7 @@ describe('biometrics', () => {
   it('turns on after the code is confirmed', async () => {
     const { server } = await renderSecuritySettings();
 
-    fireEvent.press(getBiometricSwitch());
+    fireEvent(getBiometricSwitch(), 'valueChange', true);
     await enterCode();
 
     await waitFor(() => expect(getBiometricSwitch()).toBeChecked());
@@ -52,7 +52,7 @@ describe('biometrics', () => {
   it('stays off when the prompt is closed', async () => {
     await renderSecuritySettings();
 
-    fireEvent.press(getBiometricSwitch());
+    fireEvent(getBiometricSwitch(), 'valueChange', true);
     await pressButton('Close');
 
     await waitFor(() => expect(getBiometricSwitch()).toBeEnabled());
@@ -64,7 +64,7 @@ describe('biometrics', () => {
       lockPrefs: { biometricsOn: true },
     });
 
-    fireEvent.press(getBiometricSwitch());
+    fireEvent(getBiometricSwitch(), 'valueChange', false);
     await enterCode();
 
     expect(getBiometricSwitch()).not.toBeChecked();

@@ -7,10 +7,13 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
+	"net/http/pprof"
 	"os"
 	"os/signal"
 	"syscall"
 
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
@@ -107,7 +110,15 @@ func serveApp(ctx context.Context, dependencies app.Dependencies) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return application.Run(ctx, apiListener) })
 	group.Go(func() error {
-		return app.Serve(ctx, metricsListener, promhttp.HandlerFor(application.Metrics, promhttp.HandlerOpts{}), config.HTTP{}, dependencies.Logger)
+		return app.Serve(ctx, metricsListener, newMetricsHandler(application.Metrics), config.HTTP{}, dependencies.Logger)
 	})
 	return group.Wait()
+}
+
+func newMetricsHandler(metrics prometheus.Gatherer) http.Handler {
+	mux := http.NewServeMux()
+	mux.Handle("GET /metrics", promhttp.HandlerFor(metrics, promhttp.HandlerOpts{}))
+	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
+	mux.Handle("GET /debug/pprof/heap", pprof.Handler("heap"))
+	return mux
 }

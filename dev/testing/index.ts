@@ -13,3 +13,4 @@ export {
   TEST_TOKENS,
   unlockApp,
 } from './render';
+export { pressButton, typeText } from './userActions';

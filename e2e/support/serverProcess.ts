@@ -22,7 +22,7 @@ async function isReady(url: string): Promise<boolean> {
 export async function startServer(workerIndex: number): Promise<ServerProcess> {
   const { httpAddress, databaseUrl, redisUrl } = getWorkerSettings(workerIndex);
 
-  const logPath = `${SERVER_BINARY}-${workerIndex}.log`;
+  const logPath = `${SERVER_BINARY}-${workerIndex + 1}.log`;
   const logFile = openSync(logPath, 'w');
   const child = spawn(SERVER_BINARY, {
     env: {

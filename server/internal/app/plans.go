@@ -3,6 +3,7 @@ package app
 import (
 	"time"
 
+	"florin/server/internal/offboarding"
 	"florin/server/internal/plan"
 	"florin/server/internal/referral"
 )
@@ -23,4 +24,14 @@ func (a *App) wirePlans() {
 	a.jobs.Schedule("plan:renew", 15*time.Minute, a.Services.Plans.RenewSubscriptions)
 }
 
-func (a *App) wireOffboarding() {}
+func (a *App) wireOffboarding() {
+	service := &offboarding.Service{
+		DB: a.dependencies.DB, Clock: a.dependencies.Clock, Limiter: a.limiter, Transfers: a.Services.Transfers,
+		Notifications: a.Services.Notifications, SupportEmail: a.dependencies.Config.Operator.SupportEmail,
+	}
+	a.Services.Offboarding = service
+	a.jobs.Schedule("offboarding:advance-closings", 10*time.Second, service.AdvanceClosings)
+	a.jobs.Schedule("offboarding:notify-payables", 5*time.Minute, service.NotifyPayables)
+	a.jobs.Schedule("offboarding:erase", 10*time.Minute, service.EraseDueUsers)
+	a.jobs.Schedule("offboarding:purge", time.Hour, service.PurgeExpiredRecords)
+}

@@ -7,14 +7,16 @@ import (
 
 	"florin/server/internal/httpapi/apigen"
 	"florin/server/internal/ledger"
+	"florin/server/internal/offboarding"
 	"florin/server/internal/plan"
 	"florin/server/internal/referral"
 )
 
 // PlanServices are the services behind the plan, referral and offboarding operations.
 type PlanServices struct {
-	Plans     *plan.Service
-	Referrals *referral.Service
+	Plans       *plan.Service
+	Referrals   *referral.Service
+	Offboarding *offboarding.Service
 }
 
 // GetPlan implements GET /plan.

@@ -2,21 +2,11 @@ import { api } from '../api';
 import type { Schema } from '../types';
 
 // Calls that need a confirmation or carry card data go through `useConfirmation`, outside Redux.
-export const {
-  useListCardsQuery,
-  useFreezeCardMutation,
-  useRestrictCardMutation,
-  useReportCardLostMutation,
-  useGetCardPaymentQuery,
-  useListPendingChallengesQuery,
-  useGetChallengeQuery,
-  useDeclineChallengeMutation,
-} = api.injectEndpoints({
+const cardsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listCards: build.query<Schema<'CardList'>, void>({
       query: () => ({ path: '/cards' }),
-      // The amount spent changes with every card transaction.
-      providesTags: ['Card', 'Transaction'],
+      providesTags: ['Card'],
     }),
     freezeCard: build.mutation<Schema<'Card'>, string>({
       query: (cardId) => ({ method: 'POST', path: `/cards/${cardId}/freeze` }),
@@ -62,3 +52,23 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListCardsQuery,
+  useFreezeCardMutation,
+  useRestrictCardMutation,
+  useReportCardLostMutation,
+  useGetCardPaymentQuery,
+  useListPendingChallengesQuery,
+  useGetChallengeQuery,
+  useDeclineChallengeMutation,
+} = cardsApi;
+
+/** Shows a card that the server has just returned, before the list is fetched again. */
+export function updateCachedCard(card: Schema<'Card'>) {
+  return cardsApi.util.updateQueryData('listCards', undefined, (cardList) => {
+    cardList.cards = cardList.cards.map((cached) =>
+      cached.type === card.type ? card : cached
+    );
+  });
+}

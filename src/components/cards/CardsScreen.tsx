@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListCardsQuery } from '../../api/endpoints/cards';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ErrorState, OfflineBanner, Screen } from '../common';
 import { CardBrowser } from './components/CardBrowser';
 import { CardsSkeleton } from './components/CardsSkeleton';
@@ -10,20 +10,10 @@ import { PendingChallengeBanner } from './components/PendingChallengeBanner';
 export function CardsScreen() {
   const { t } = useTranslation();
   const { data, error, refetch, fulfilledTimeStamp } = useListCardsQuery();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const pullToRefresh = usePullToRefresh(refetch);
 
   return (
-    <Screen
-      largeTitle={t('cards.title')}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-    >
+    <Screen largeTitle={t('cards.title')} {...pullToRefresh}>
       <OfflineBanner updatedAt={fulfilledTimeStamp} />
       <PendingChallengeBanner />
       {data && <CardBrowser cardList={data} />}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useListCardsQuery } from '../../api/endpoints/cards';
-import { isOutcomeUnknown } from '../../api/errors';
+import { type ApiError, convertToApiError } from '../../api/errors';
 import type { Schema } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -26,6 +25,7 @@ import {
   SkeletonRows,
 } from '../common';
 import { findCardByType } from './cardRules';
+import { OrderErrorBanner } from './components/OrderErrorBanner';
 import { formatDeliveryAddress } from './formatCard';
 
 export function OrderCardReviewScreen({
@@ -34,19 +34,18 @@ export function OrderCardReviewScreen({
 }: ScreenProps<'OrderCardReview'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const getErrorText = useErrorMessage();
   const isOffline = useIsOffline();
   const { sendConfirmed, biometricIcon } = useConfirmation();
   const { home } = useHome();
   const { data: cardList, error, refetch } = useListCardsQuery();
   const [idempotencyKey] = useState(createUuid);
   const [orderedCard, setOrderedCard] = useState<Schema<'Card'>>();
-  const [errorText, setErrorText] = useState<string>();
+  const [orderError, setOrderError] = useState<ApiError>();
   const [isOrdering, setIsOrdering] = useState(false);
   const { address } = route.params;
 
   async function handleOrder() {
-    setErrorText(undefined);
+    setOrderError(undefined);
     setIsOrdering(true);
     try {
       const outcome = await sendConfirmed<Schema<'Card'>>({
@@ -61,13 +60,9 @@ export function OrderCardReviewScreen({
       if (outcome.status === 'sent') {
         setOrderedCard(outcome.data);
       }
-    } catch (orderError) {
+    } catch (cause) {
       await refetch();
-      setErrorText(
-        isOutcomeUnknown(orderError)
-          ? t('cards.order.unknownOutcome')
-          : getErrorText(orderError)
-      );
+      setOrderError(convertToApiError(cause));
     } finally {
       setIsOrdering(false);
     }
@@ -120,7 +115,7 @@ export function OrderCardReviewScreen({
       title={t('cards.order.review')}
       footer={
         <>
-          {errorText && <Banner tone="danger" message={errorText} />}
+          {orderError && hasFunds && <OrderErrorBanner error={orderError} />}
           {!hasFunds && (
             <Banner
               tone="danger"

@@ -126,10 +126,8 @@ export const cards: typeof english = {
     addressHeading: 'Où l’envoyer\u00a0?',
     addressDescription:
       'Nous livrons dans votre pays de résidence\u00a0: {{country}}.',
-    line1: 'Adresse',
-    line2: 'Complément (facultatif)',
-    postalCode: 'Code postal',
-    city: 'Ville',
+    invalidField: 'Vérifiez cette partie de l’adresse\u00a0: {{field}}.',
+    editAddress: 'Modifier l’adresse',
     review: 'Récapitulatif',
     deliverTo: 'Livraison',
     validity: 'Validité',

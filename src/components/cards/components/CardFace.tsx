@@ -8,12 +8,12 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Truck from 'lucide-react-native/icons/truck';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, Text, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { cardPalettes, durationsMs, spacing, typography } from '../../../theme';
-import { type IconComponent, PaymentCard } from '../../common';
+import { type cardPalettes, durationsMs, spacing } from '../../../theme';
+import { type IconComponent, PaymentCard, PaymentCardText } from '../../common';
 
 type Variant = keyof typeof cardPalettes;
 
@@ -95,7 +95,6 @@ interface RevealedDetailsProps {
 
 function RevealedDetails({ details, variant }: RevealedDetailsProps) {
   const { t } = useTranslation();
-  const color = { color: cardPalettes[variant].text };
   const fields = [
     { label: t('cards.details.expiry'), value: details.expiry },
     { label: t('cards.details.cvv'), value: details.cvv },
@@ -103,28 +102,23 @@ function RevealedDetails({ details, variant }: RevealedDetailsProps) {
 
   return (
     <View style={styles.details}>
-      <Text
-        style={[styles.number, color]}
-        numberOfLines={1}
+      <PaymentCardText
+        cardVariant={variant}
+        variant="subtitle"
+        tabular
         adjustsFontSizeToFit
       >
         {details.number.replace(/(\d{4})(?=\d)/g, '$1 ')}
-      </Text>
+      </PaymentCardText>
       <View style={styles.fields}>
         {fields.map(({ label, value }) => (
           <View key={label}>
-            <Text
-              style={[typography.caption, color]}
-              maxFontSizeMultiplier={1.2}
-            >
+            <PaymentCardText cardVariant={variant} variant="caption">
               {label}
-            </Text>
-            <Text
-              style={[typography.section, color]}
-              maxFontSizeMultiplier={1.2}
-            >
+            </PaymentCardText>
+            <PaymentCardText cardVariant={variant} variant="section" tabular>
               {value}
-            </Text>
+            </PaymentCardText>
           </View>
         ))}
       </View>
@@ -133,7 +127,6 @@ function RevealedDetails({ details, variant }: RevealedDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm },
-  number: { ...typography.subtitle, fontVariant: ['tabular-nums'] },
+  details: { gap: spacing.xs },
   fields: { flexDirection: 'row', gap: spacing.xxl },
 });

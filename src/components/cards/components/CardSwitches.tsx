@@ -1,45 +1,72 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Globe from 'lucide-react-native/icons/globe';
 import Nfc from 'lucide-react-native/icons/nfc';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../api/types';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { Panel, SwitchRow } from '../../common';
+import type { ColorName } from '../../../theme';
+import { type IconComponent, Panel, SwitchRow } from '../../common';
+import type { CardSwitch } from '../cardRules';
 import { useCardCommands } from '../hooks/useCardCommands';
-
-const SWITCHES = [
-  { name: 'onlineEnabled', icon: Globe, color: 'accent' },
-  { name: 'contactlessEnabled', icon: Nfc, color: 'teal' },
-  { name: 'atmEnabled', icon: Banknote, color: 'positive' },
-] as const;
 
 interface CardSwitchesProps {
   card: Schema<'Card'>;
 }
 
 export function CardSwitches({ card }: CardSwitchesProps) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const { runningCommand, enableSwitch, disableSwitch } = useCardCommands(
-    card.id
-  );
-
   return (
     <Panel>
-      {SWITCHES.map(({ name, icon, color }) => (
-        <SwitchRow
-          key={name}
-          icon={icon}
-          color={color}
-          title={t(`cards.switches.${name}.title`)}
-          value={card[name]}
-          onValueChange={(isEnabled) =>
-            isEnabled ? enableSwitch(name) : disableSwitch(name)
-          }
-          disabled={isOffline || runningCommand === name}
-        />
-      ))}
+      <CardSwitchRow
+        card={card}
+        name="onlineEnabled"
+        icon={Globe}
+        color="accent"
+      />
+      <CardSwitchRow
+        card={card}
+        name="contactlessEnabled"
+        icon={Nfc}
+        color="teal"
+      />
+      <CardSwitchRow
+        card={card}
+        name="atmEnabled"
+        icon={Banknote}
+        color="positive"
+      />
     </Panel>
+  );
+}
+
+interface CardSwitchRowProps extends CardSwitchesProps {
+  name: CardSwitch;
+  icon: IconComponent;
+  color: ColorName;
+}
+
+function CardSwitchRow({ card, name, icon, color }: CardSwitchRowProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { enableSwitch, disableSwitch } = useCardCommands(card.id);
+  // Keeps the thumb where the member put it until the server has answered.
+  const [requestedValue, setRequestedValue] = useState<boolean>();
+
+  async function handleChange(isEnabled: boolean) {
+    setRequestedValue(isEnabled);
+    await (isEnabled ? enableSwitch(name) : disableSwitch(name));
+    setRequestedValue(undefined);
+  }
+
+  return (
+    <SwitchRow
+      icon={icon}
+      color={color}
+      title={t(`cards.switches.${name}.title`)}
+      value={requestedValue ?? card[name]}
+      onValueChange={handleChange}
+      disabled={isOffline || requestedValue !== undefined}
+    />
   );
 }

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  updateCachedCard,
   useFreezeCardMutation,
   useRestrictCardMutation,
 } from '../../../api/endpoints/cards';
 import type { ApiRequest, Schema } from '../../../api/types';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useAppDispatch } from '../../../store/hooks';
 import { useToast } from '../../common';
 import type { CardSwitch } from '../cardRules';
 
@@ -16,6 +18,7 @@ type CommandName = 'freeze' | 'unfreeze' | 'replace' | CardSwitch;
 /** The one-tap changes to a card. Each reports its result in a toast. */
 export function useCardCommands(cardId: string) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const getErrorText = useErrorMessage();
   const { sendConfirmed } = useConfirmation();
@@ -23,15 +26,17 @@ export function useCardCommands(cardId: string) {
   const [sendRestriction] = useRestrictCardMutation();
   const [runningCommand, setRunningCommand] = useState<CommandName>();
 
-  /** `send` resolves to false when the member cancels the confirmation. */
+  /** `send` resolves to undefined when the member cancels the confirmation. */
   async function runCommand(
     name: CommandName,
     successMessage: string,
-    send: () => Promise<boolean>
+    send: () => Promise<Schema<'Card'> | undefined>
   ) {
     setRunningCommand(name);
     try {
-      if (await send()) {
+      const card = await send();
+      if (card) {
+        dispatch(updateCachedCard(card));
         showToast(successMessage);
       }
     } catch (error) {
@@ -47,16 +52,15 @@ export function useCardCommands(cardId: string) {
       reason,
       invalidates: ['Card'],
     });
-    return outcome.status === 'sent';
+    return outcome.status === 'sent' ? outcome.data : undefined;
   }
 
   return {
     runningCommand,
     freezeCard: () =>
-      runCommand('freeze', t('cards.toasts.frozen'), async () => {
-        await sendFreeze(cardId).unwrap();
-        return true;
-      }),
+      runCommand('freeze', t('cards.toasts.frozen'), () =>
+        sendFreeze(cardId).unwrap()
+      ),
     unfreezeCard: () =>
       runCommand('unfreeze', t('cards.toasts.unfrozen'), () =>
         sendProtected(
@@ -79,9 +83,8 @@ export function useCardCommands(cardId: string) {
         )
       ),
     disableSwitch: (name: CardSwitch) =>
-      runCommand(name, t(`cards.switches.${name}.disabled`), async () => {
-        await sendRestriction({ cardId, change: { [name]: false } }).unwrap();
-        return true;
-      }),
+      runCommand(name, t(`cards.switches.${name}.disabled`), () =>
+        sendRestriction({ cardId, change: { [name]: false } }).unwrap()
+      ),
   };
 }

@@ -27,7 +27,8 @@ async function openCards(cards: Schema<'Card'>[] = [buildCard()]) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function revealDetails() {

@@ -26,7 +26,8 @@ function renderWithChallenges(
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('3-D Secure', () => {

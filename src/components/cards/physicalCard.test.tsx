@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Provider, type ProviderProps } from 'react-redux';
 
 import {
@@ -21,7 +21,8 @@ import {
 } from '../../../dev/testServer/routes/cards';
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('ordering a physical card', () => {

@@ -23,7 +23,7 @@ func (h *history) addTransfers() {
 			})
 		case 6:
 			h.add(day.Add(12*time.Hour), func(ctx context.Context) error {
-				return h.sendTransfer(ctx, h.camille, transfer.DraftRequest{Type: transfer.TypePhone, PhoneNumber: "+33639980042", OfferID: "credit-1000"})
+				return h.sendTransfer(ctx, h.camille, transfer.DraftRequest{Type: transfer.TypePhone, PhoneNumber: "+33698765432", OfferID: "credit-1000"})
 			})
 		case 8, 19:
 			h.add(day.Add(20*time.Hour), func(ctx context.Context) error {

@@ -1,3 +1,264 @@
 import type { transfers as english } from '../en/transfers';
+import { currencies } from './currencies';
 
-export const transfers: typeof english = {};
+const bankSteps = {
+  sent: 'Débité de votre compte',
+  processing: 'En route vers sa banque',
+  delivered: 'Arrivé à sa banque',
+  rejected: 'Refusé par sa banque',
+  returned: 'Retourné par sa banque',
+  refunded: 'Remboursement de {{total}}',
+};
+
+export const transfers: typeof english = {
+  types: {
+    member: 'Membre',
+    bank: 'Banque',
+    phone: 'Téléphone',
+    world: 'International',
+  },
+  hub: {
+    title: 'Envoyer',
+    recent: 'Récents',
+    member: 'Instantané, à tout membre Florin',
+    memberFree_one: 'Instantané · encore {{count}} gratuit ce mois-ci',
+    memberFree_other: 'Instantané · encore {{count}} gratuits ce mois-ci',
+    memberFee: 'Instantané · {{fee}} par virement',
+    bank: {
+      EUR: 'Gratuit vers tout compte en euros de la zone SEPA',
+      GBP: 'Gratuit vers tout compte au Royaume-Uni',
+    },
+    phone: 'Recharger un mobile prépayé',
+    world: 'Autres pays et devises',
+    worldFee: 'Autres devises · dès {{fee}}',
+  },
+  unresolved: {
+    message:
+      'Vérifiez le résultat de votre envoi de {{amount}} à {{name}} avant d’en faire un autre.',
+    action: 'Vérifier',
+  },
+  search: {
+    title: 'Envoyer à un membre',
+    label: 'Numéro de mobile ou e-mail',
+    hint: 'Saisissez en entier le numéro ou l’adresse de son compte Florin.',
+    submit: 'Trouver le membre',
+    invite: 'L’inviter sur Florin',
+  },
+  amount: {
+    title: 'Envoyer à {{name}}',
+    balance: 'Solde {{balance}}',
+    free_one: 'Gratuit · encore {{count}} ce mois-ci',
+    free_other: 'Gratuit · encore {{count}} ce mois-ci',
+    fee: '{{fee}} de frais · quota gratuit atteint',
+    converted: 'Reçu en {{currency}} · frais dès {{fee}}',
+    note: 'Ajouter un message',
+    reference: 'Ajouter une référence',
+  },
+  bank: {
+    title: 'Virement bancaire',
+    empty: {
+      EUR: 'Ajoutez une personne avec son IBAN et payez-la sans frais.',
+      GBP: 'Ajoutez une personne avec son sort code et son numéro de compte et payez-la sans frais.',
+    },
+    useWorld: 'Autre pays ou autre devise\u00a0?',
+    addAccount: 'Ajouter un compte bancaire',
+    outOfZone: 'Ce compte est hors de la zone SEPA. Ajoutez-en un autre.',
+  },
+  beneficiaries: {
+    saved: 'Bénéficiaires enregistrés',
+    search: 'Rechercher un bénéficiaire',
+    noMatch: 'Aucun bénéficiaire ne porte ce nom.',
+    emptyTitle: 'Aucun bénéficiaire',
+    add: 'Ajouter un bénéficiaire',
+    newTitle: 'Nouveau bénéficiaire',
+    newHeading: 'Qui payez-vous\u00a0?',
+    save: 'Enregistrer et continuer',
+    delete: 'Supprimer {{name}}',
+    deleteTitle: 'Supprimer {{name}}\u00a0?',
+    deleteMessage:
+      'Les virements déjà envoyés ne changent pas. Vous pourrez ajouter ce bénéficiaire à nouveau.',
+  },
+  fields: {
+    name: 'Titulaire du compte',
+    nameHint: 'Le nom complet de la personne ou de l’entreprise',
+    country: 'Pays',
+    currency: 'Devise reçue',
+    iban: 'IBAN',
+    bic: 'Code BIC ou SWIFT',
+    optionalBic: 'BIC (facultatif)',
+    sortCode: 'Sort code',
+    routingNumber: 'Numéro de routage (9 chiffres)',
+    transitNumber: 'Numéros de transit et d’institution (5 + 3 chiffres)',
+    bsb: 'BSB (6 chiffres)',
+    ifsc: 'IFSC (11 caractères)',
+    clabe: 'CLABE (18 chiffres)',
+    accountNumber: 'Numéro de compte',
+  },
+  nameCheck: {
+    match: {
+      summary: 'Nom confirmé',
+      title: 'Le nom correspond',
+      message: 'Sa banque a confirmé le nom du titulaire.',
+    },
+    close_match: {
+      summary: 'Nom proche',
+      title: 'Le nom est un peu différent',
+      message: 'Vérifiez qu’il s’agit bien de la personne à payer.',
+    },
+    no_match: {
+      summary: 'Nom différent',
+      title: 'Le nom ne correspond pas',
+      message:
+        'Ce compte est à un autre nom. Il peut s’agir d’une erreur ou d’une arnaque, et vous risquez de ne pas récupérer l’argent. Vérifiez auprès de la personne à payer.',
+    },
+    unavailable: {
+      summary: 'Non vérifié',
+      title: 'Le nom n’a pas pu être vérifié',
+      message:
+        'Sa banque n’a pas répondu. Assurez-vous que les coordonnées sont exactes avant de continuer.',
+    },
+    saved: 'Nom saisi',
+    holder: 'Titulaire',
+    adoptName: 'Utiliser ce nom',
+    goBack: 'Revenir en arrière',
+    continue: 'Continuer quand même',
+  },
+  phone: {
+    title: 'Recharge mobile',
+    heading: 'Quel numéro\u00a0?',
+    description: 'Ajoutez du crédit à un mobile prépayé, ici ou à l’étranger.',
+    seeOffers: 'Voir les offres',
+    chooseOffer: 'Choisissez un montant',
+    credit: '{{amount}} de crédit reçu',
+  },
+  world: {
+    title: 'Virement international',
+    heading: 'Vers quel pays\u00a0?',
+    description: 'Le taux et les frais s’affichent avant l’envoi.',
+    accountLocation: '{{country}} · payé en {{currency}}',
+    youSend: 'Vous envoyez',
+    receives: '{{name}} reçoit',
+    changeCurrency: 'Changer de devise, actuellement {{currency}}',
+    held: 'Taux garanti pendant {{seconds}}\u00a0s',
+    expired: 'Ce taux a expiré',
+    refresh: 'Actualiser le taux',
+  },
+  rows: {
+    amount: 'Montant',
+    from: 'De',
+    to: 'À',
+    phoneNumber: 'Numéro de mobile',
+    operator: 'Opérateur',
+    account: 'Compte',
+    note: 'Message',
+    reference: 'Référence',
+    nameCheck: 'Vérification',
+    arrives: 'Réception',
+    freeTransfers: 'Virements gratuits',
+    fee: 'Frais',
+    includedFee: 'Frais (inclus)',
+    converted: 'Montant converti',
+    rate: 'Taux',
+    received: 'Montant reçu',
+    credit: 'Crédit',
+    total: 'Total',
+    balanceAfter: 'Solde après envoi',
+    date: 'Date',
+    status: 'Statut',
+    id: 'Identifiant',
+  },
+  arrivals: {
+    member: 'Instantanée',
+    bank: 'Sous 1 jour ouvré',
+    phone: 'En quelques minutes',
+    world: 'Sous 1 à 3 jours ouvrés',
+  },
+  review: {
+    title: 'Récapitulatif',
+    to: 'à {{name}}',
+    free: 'Gratuit',
+    freeTransfersUsed: '{{used}}/{{limit}} utilisés',
+    duplicateTitle: 'Déjà envoyé\u00a0?',
+    duplicateMessage:
+      'Vous avez envoyé {{amount}} à ce destinataire à {{time}}.',
+    confirm: 'Confirmer et envoyer',
+    useCode: 'Utiliser mon code',
+    confirmationReason: 'Envoyer {{amount}} à {{name}}',
+  },
+  result: {
+    unknown: {
+      title: 'Vérification de votre envoi',
+      message:
+        'Nous n’avons pas encore de réponse. Ne le renvoyez pas\u00a0: le résultat s’affichera dès que nous le connaîtrons.',
+    },
+    pending: {
+      title: 'En route vers {{name}}',
+      message:
+        'L’argent a quitté votre compte. S’il n’arrive pas, tout vous est remboursé.',
+    },
+    completed: {
+      title: 'Envoyé à {{name}}',
+      message: 'L’argent est déjà sur son compte.',
+    },
+    completedBank: {
+      title: 'Envoyé à {{name}}',
+      message: 'L’argent est arrivé à sa banque.',
+    },
+    completedPhone: {
+      title: 'Le {{name}} est rechargé',
+      message: '{{received}} de crédit ajouté.',
+    },
+    completedConverted: {
+      title: 'Envoyé à {{name}}',
+      message: 'Montant reçu\u00a0: {{received}}.',
+    },
+    not_sent: {
+      title: 'Non envoyé, rien n’a été débité',
+      message:
+        'Votre envoi à {{name}} n’a pas abouti. Vous pouvez réessayer sans risque.',
+    },
+    rejected: {
+      title: 'Le virement à {{name}} a échoué',
+      message: 'Sa banque l’a refusé. Nous vous avons remboursé {{total}}.',
+    },
+    rejectedPhone: {
+      title: 'La recharge du {{name}} a échoué',
+      message: 'L’opérateur l’a refusée. Nous vous avons remboursé {{total}}.',
+    },
+    returned: {
+      title: 'L’envoi à {{name}} a été retourné',
+      message: 'L’argent nous est revenu. Nous vous avons remboursé {{total}}.',
+    },
+    tryAgain: 'Réessayer',
+    viewDetails: 'Voir le détail',
+  },
+  statuses: {
+    unknown: 'Non confirmé',
+    pending: 'En cours',
+    completed: 'Effectué',
+    not_sent: 'Non envoyé',
+    rejected: 'Échoué',
+    returned: 'Retourné',
+  },
+  timeline: {
+    title: 'Suivi de l’envoi',
+    bank: bankSteps,
+    world: bankSteps,
+    member: { ...bankSteps, delivered: 'Arrivé sur son compte Florin' },
+    phone: {
+      ...bankSteps,
+      processing: 'En route vers l’opérateur',
+      delivered: 'Crédit ajouté',
+      rejected: 'Refusé par l’opérateur',
+      returned: 'Retourné par l’opérateur',
+    },
+  },
+  receipt: {
+    share: 'Partager le reçu',
+    title: 'Reçu de virement Florin',
+    line: '{{label}}\u00a0: {{value}}',
+    failed: 'Le reçu n’a pas pu être partagé. Réessayez.',
+  },
+  sendAgain: 'Envoyer à nouveau',
+  currencies,
+};

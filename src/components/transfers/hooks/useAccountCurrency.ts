@@ -1,0 +1,7 @@
+import type { Schema } from '../../../api/types';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+
+/** The member's screens mount only once the user is known, so the default is never shown. */
+export function useAccountCurrency(): Schema<'Currency'> {
+  return useCurrentUser().user?.currency ?? 'EUR';
+}

@@ -1,0 +1,2 @@
+export { BankAccountPicker } from './components/BankAccountPicker';
+export { TransferDetails } from './components/TransferDetails';

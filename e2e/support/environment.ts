@@ -9,10 +9,17 @@ export const PREVIEW_PORT = settings.e2eBasePort;
 /** Redis databases 1 to 4 belong to the workers, and 0 to `npm run dev`. */
 export const MAX_WORKER_COUNT = 4;
 
+// The headless shell comes first because it needs about a third less CPU time.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 export function findChromium(): string {
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    findExecutable(['chromium', 'chromium-browser', 'google-chrome']);
+    process.env.CHROMIUM_PATH ?? findExecutable(CHROMIUM_NAMES);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   }

@@ -55,7 +55,7 @@ test('the server accepts confirmations with a changed code and with a new biomet
   const biometricSwitch = page.getByRole('switch');
   await app.openAsMember();
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await app.pressButton(/^Security/);
+  await app.pressButton(/^App lock/);
   await app.pressButton(/^Change code/);
   await app.enterCode();
   await new Onboarding(app, devServer, t).chooseCode(NEW_CODE);

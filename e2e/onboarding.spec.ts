@@ -2,6 +2,7 @@ import { TEST_DEBIT_CARDS } from '../dev/testServer/routes/account';
 import { test as base, expect } from './fixtures';
 import { createApplicant, Onboarding } from './support/onboarding';
 import { enterTopUpAmount, payWithDebitCard } from './support/topUp';
+import { SendFlow } from './support/transfers';
 
 const test = base.extend<{ onboarding: Onboarding }>({
   async onboarding({ app, devServer, t }, provide) {
@@ -61,7 +62,6 @@ test('a new user signs up, tops up and pays a member, and both balances change',
   app,
   createPhone,
   onboarding,
-  page,
   t,
 }) => {
   const recipientApp = await createPhone();
@@ -80,12 +80,7 @@ test('a new user signs up, tops up and pays a member, and both balances change',
   await payWithDebitCard(app, t, TEST_DEBIT_CARDS.succeeding);
   await app.pressButton('Done');
 
-  await app.getButton('Send', true).click();
-  await app.pressButton(/^Member/);
-  await page.getByLabel('Mobile number or e-mail').fill(recipient.email);
-  await app.pressButton('Find member');
-  await app.enterCode('45');
-  await app.pressButton('Continue');
+  await new SendFlow(app, t).reviewMemberTransfer(recipient, '45');
   await app.pressButton('Confirm and send');
   await app.pressButton('Done');
 

@@ -34,7 +34,7 @@ test('sign-up', async ({ app, capture, onboarding, page, t }) => {
   await app.pressButton(t('onboarding.details.addReferralCode'));
   await onboarding.getField(t('onboarding.fields.referralCode')).fill('NOBODY');
   await onboarding.pressContinue();
-  await app.getText(t('errors.invalid_referral_code')).scrollIntoViewIfNeeded();
+  await app.getText(t('errors.referral_code_invalid')).scrollIntoViewIfNeeded();
   await capture('login-referral-error');
   await onboarding.getField(t('onboarding.fields.referralCode')).clear();
 

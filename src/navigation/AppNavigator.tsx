@@ -27,7 +27,7 @@ const navigationTheme: Theme = {
     background: colors.background,
     card: colors.surface,
     text: colors.textPrimary,
-    border: colors.surfaceRaised,
+    border: colors.border,
   },
 };
 

@@ -63,7 +63,7 @@ export function MainTabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.caption,
+        tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xs / 2,

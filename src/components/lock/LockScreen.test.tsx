@@ -169,7 +169,7 @@ describe('auto-lock', () => {
 
     await enterCode();
 
-    expect(screen.getByRole('heading', { name: 'Security' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'App lock' })).toBeOnTheScreen();
   });
 
   it('hides an open sheet', async () => {

@@ -151,6 +151,22 @@ describe('upload', () => {
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('69003');
   });
+
+  it('clears the error of an unreadable photo when it is retaken', async () => {
+    const { server } = await openCameraStep();
+    server.on('post', '/kyc', () => {
+      throw new TestServerError(422, 'image_invalid', {
+        field: 'documentPhoto',
+      });
+    });
+    await submitPhotos();
+    await screen.findByText(/We couldn't read this photo/);
+
+    await pressButton('Retake');
+    await pressButton('Take photo');
+
+    expect(screen.queryByText(/We couldn't read this photo/)).toBeNull();
+  });
 });
 
 describe('camera denied', () => {

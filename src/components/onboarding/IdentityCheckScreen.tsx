@@ -4,8 +4,9 @@ import { Form } from 'react-final-form';
 import { convertToApiError } from '../../api/errors';
 import type { Schema } from '../../api/types';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useSubmitErrors } from '../../hooks/useSubmitErrors';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
+import type { Photo } from '../../services';
 import { ADDRESS_FIELD_NAMES } from './components/AddressFields';
 import { AddressStep } from './components/AddressStep';
 import { DocumentStep } from './components/DocumentStep';
@@ -30,6 +31,14 @@ const STEP_FIELD_NAMES: readonly (readonly string[])[] = [
 const TEXT_FIELD_NAMES = STEP_FIELD_NAMES.slice(0, 3).flat();
 const LAST_STEP_INDEX = STEP_FIELD_NAMES.length - 1;
 
+/** Returns the step of `fieldName`, or the last step for an error of no field. */
+function findStepIndex(fieldName: string): number {
+  const index = STEP_FIELD_NAMES.findIndex((names) =>
+    names.includes(fieldName)
+  );
+  return index === -1 ? LAST_STEP_INDEX : index;
+}
+
 /** Another try starts from the details of the previous one. */
 function buildInitialValues(user: Schema<'Me'>): Partial<IdentityDetails> {
   return {
@@ -44,15 +53,17 @@ function buildInitialValues(user: Schema<'Me'>): Partial<IdentityDetails> {
 
 function IdentityCheckSteps({ user }: { user: Schema<'Me'> }) {
   const submitIdentityCheck = useSubmitIdentityCheck();
-  const buildSubmitErrors = useSubmitErrors();
+  const describeError = useErrorMessage();
   const [initialValues] = useState(() => buildInitialValues(user));
   const [stepIndex, setStepIndex] = useState(0);
+  const [uploadError, setUploadError] = useState<string>();
   const [documentPhoto, setDocumentPhoto] = useTemporaryPhoto();
   const [selfie, setSelfie] = useTemporaryPhoto();
   const progress = (stepIndex + 1) / (STEP_FIELD_NAMES.length + 1);
   const { residenceCountry } = user;
 
   async function submitStep(details: IdentityDetails) {
+    setUploadError(undefined);
     if (stepIndex < LAST_STEP_INDEX || !documentPhoto || !selfie) {
       setStepIndex(stepIndex + 1);
       return undefined;
@@ -61,13 +72,39 @@ function IdentityCheckSteps({ user }: { user: Schema<'Me'> }) {
       await submitIdentityCheck(details, documentPhoto, selfie);
       return undefined;
     } catch (error) {
-      const { field = 'selfie' } = convertToApiError(error);
-      const index = STEP_FIELD_NAMES.findIndex((names) =>
-        names.includes(field)
-      );
-      setStepIndex(index === -1 ? LAST_STEP_INDEX : index);
-      return buildSubmitErrors(error, TEXT_FIELD_NAMES);
+      const { field = '' } = convertToApiError(error);
+      setStepIndex(findStepIndex(field));
+      if (TEXT_FIELD_NAMES.includes(field)) {
+        return { [field]: describeError(error) };
+      }
+      setUploadError(describeError(error));
+      return undefined;
     }
+  }
+
+  function returnToPreviousStep() {
+    setUploadError(undefined);
+    setStepIndex(stepIndex - 1);
+  }
+
+  function renderPhotoStep(
+    subject: 'documentPhoto' | 'selfie',
+    photo: Photo | undefined,
+    setPhoto: (photo: Photo | undefined) => void
+  ) {
+    return (
+      <PhotoStep
+        key={subject}
+        subject={subject}
+        progress={progress}
+        photo={photo}
+        error={uploadError}
+        onChange={(newPhoto) => {
+          setUploadError(undefined);
+          setPhoto(newPhoto);
+        }}
+      />
+    );
   }
 
   const steps = [
@@ -82,20 +119,8 @@ function IdentityCheckSteps({ user }: { user: Schema<'Me'> }) {
       progress={progress}
       residenceCountry={residenceCountry}
     />,
-    <PhotoStep
-      key="documentPhoto"
-      subject="documentPhoto"
-      progress={progress}
-      photo={documentPhoto}
-      onChange={setDocumentPhoto}
-    />,
-    <PhotoStep
-      key="selfie"
-      subject="selfie"
-      progress={progress}
-      photo={selfie}
-      onChange={setSelfie}
-    />,
+    renderPhotoStep('documentPhoto', documentPhoto, setDocumentPhoto),
+    renderPhotoStep('selfie', selfie, setSelfie),
   ];
 
   // One form spans the steps. It validates only the fields of the mounted step.
@@ -106,7 +131,7 @@ function IdentityCheckSteps({ user }: { user: Schema<'Me'> }) {
           {steps[stepIndex]}
           <StepBackGuard
             stepIndex={stepIndex}
-            onStepBack={() => setStepIndex(stepIndex - 1)}
+            onStepBack={returnToPreviousStep}
           />
         </>
       )}

@@ -15,7 +15,7 @@ export const lock = {
   signOutWarning_other: '{{count}} tries left before you are signed out.',
   lockout: {
     title: 'Too many wrong codes',
-    message: 'To protect your money, Florin is locked for 15 minutes.',
+    message: 'To protect your money, Florin is locked for 15\u00a0minutes.',
     countdown: 'Try again in',
   },
   forgot: {
@@ -43,7 +43,7 @@ export const lock = {
     decline: 'Not now',
   },
   settings: {
-    title: 'Security',
+    title: 'App lock',
     changeCode: 'Change code',
     changeCodeHint: 'Unlocks Florin and confirms payments',
     biometricsHint: 'Also confirms payments',

@@ -5,17 +5,17 @@ export const onboarding = {
     cardHolder: 'Your name',
     slides: {
       account: {
-        title: 'Your account and card, in minutes',
+        title: 'Your account and card, in\u00a0minutes',
         description:
           'An IBAN or UK account number. No credit check, no income condition.',
       },
       transfers: {
-        title: 'Send money, near or far',
+        title: 'Send money to anyone, near or far',
         description:
           'To a member, a bank, a phone or abroad. You see every fee before you pay.',
       },
       budget: {
-        title: 'See your budget as you spend',
+        title: 'See your budget as\u00a0you\u00a0spend',
         description:
           'Each payment appears at once, sorted by category. No overdraft, no surprises.',
       },
@@ -46,7 +46,7 @@ export const onboarding = {
   },
   details: {
     heading: 'Create your login',
-    description: "We'll send a code to your phone, then to your e-mail.",
+    description: "We'll check your number and your e-mail with one code each.",
     passwordHint: 'At least 8 characters',
     addReferralCode: 'Add a referral code',
     termsNotice: 'By continuing, you accept the',
@@ -115,13 +115,14 @@ export const onboarding = {
     documentPhoto: {
       heading: 'Photograph your ID',
       description: 'Fit the side with your picture in the frame.',
-      review: 'All four corners are visible and every word is sharp.',
+      review:
+        'Make sure that all four corners are visible and every word is sharp.',
       submit: 'Use this photo',
     },
     selfie: {
       heading: 'Take a selfie',
       description: 'Look straight ahead, with your face in the oval.',
-      review: 'Your whole face is visible and well lit.',
+      review: 'Make sure that your whole face is well lit.',
       submit: 'Send for review',
     },
     photo: {

@@ -47,7 +47,7 @@ export const lock: typeof english = {
     decline: 'Plus tard',
   },
   settings: {
-    title: 'Sécurité',
+    title: 'Verrouillage',
     changeCode: 'Changer de code',
     changeCodeHint: 'Ouvre Florin et confirme les paiements',
     biometricsHint: 'Confirme aussi les paiements',

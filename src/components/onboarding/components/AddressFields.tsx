@@ -45,7 +45,6 @@ export function AddressFields() {
         name="city"
         label={t('onboarding.fields.city')}
         validate={validators.requiredText(60)}
-        autoComplete="postal-address-locality"
         textContentType="addressCity"
         {...chainField('city')}
       />

@@ -18,10 +18,18 @@ interface PhotoStepProps {
   subject: 'documentPhoto' | 'selfie';
   progress: number;
   photo: Photo | undefined;
+  /** Why the upload failed. */
+  error: string | undefined;
   onChange(photo: Photo | undefined): void;
 }
 
-function PhotoReview({ subject, progress, photo, onChange }: PhotoStepProps) {
+function PhotoReview({
+  subject,
+  progress,
+  photo,
+  error,
+  onChange,
+}: PhotoStepProps) {
   const { t } = useTranslation();
   const { submitting } = useFormState({ subscription: { submitting: true } });
 
@@ -32,6 +40,7 @@ function PhotoReview({ subject, progress, photo, onChange }: PhotoStepProps) {
       description={t(`onboarding.identity.${subject}.review`)}
       footer={
         <>
+          {error && <Banner tone="danger" message={error} />}
           <SubmitButton label={t(`onboarding.identity.${subject}.submit`)} />
           <Button
             variant="text"

@@ -28,14 +28,14 @@ export function WelcomeCarousel() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [slideIndex, setSlideIndex] = useState(0);
-  const titleVariant = height >= COMPACT_WINDOW_HEIGHT ? 'display' : 'subtitle';
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
 
   function trackSlide(event: NativeSyntheticEvent<NativeScrollEvent>) {
     setSlideIndex(Math.round(event.nativeEvent.contentOffset.x / width));
   }
 
   return (
-    <View style={styles.carousel}>
+    <View style={[styles.carousel, !isCompact && styles.spaciousCarousel]}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -50,7 +50,10 @@ export function WelcomeCarousel() {
               <Artwork />
             </ScaledArtwork>
             <View style={styles.texts}>
-              <AppText variant={titleVariant} role="heading">
+              <AppText
+                variant={isCompact ? 'subtitle' : 'display'}
+                role="heading"
+              >
                 {t(`onboarding.welcome.slides.${name}.title`)}
               </AppText>
               <AppText color="textMuted">
@@ -69,6 +72,7 @@ export function WelcomeCarousel() {
 
 const styles = StyleSheet.create({
   carousel: { flexGrow: 1, gap: spacing.lg },
+  spaciousCarousel: { paddingBottom: spacing.xl },
   slide: { flexGrow: 1, gap: spacing.sm },
   texts: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   dots: { alignItems: 'flex-start', paddingHorizontal: spacing.gutter },

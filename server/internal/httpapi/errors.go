@@ -51,6 +51,9 @@ func describeError(err error) (int, apigen.Error) {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return http.StatusRequestEntityTooLarge, apigen.Error{Code: apigen.ErrorCodePayloadTooLarge, Message: fmt.Sprintf("request body exceeds %d bytes", sizeError.Limit)}
 	}
+	if errors.Is(err, http.ErrNotMultipart) || errors.Is(err, http.ErrMissingBoundary) {
+		return http.StatusBadRequest, apigen.Error{Code: apigen.ErrorCodeInvalidRequest, Message: "Content-Type must be multipart/form-data with a boundary"}
+	}
 	if errors.Is(err, echo.ErrNotFound) || errors.Is(err, echo.ErrMethodNotAllowed) {
 		return http.StatusNotFound, apigen.Error{Code: apigen.ErrorCodeNotFound, Message: "no operation has this method and path"}
 	}

@@ -3,6 +3,7 @@ package referral
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -63,12 +64,13 @@ func FindInviter(db *gorm.DB, code string) (user.User, error) {
 // Attach records the owner of code as the inviter of invitee, whose row tx has created or locked.
 // Attaching the same code again changes nothing.
 func Attach(tx *gorm.DB, invitee user.User, code string, now time.Time) error {
+	if strings.EqualFold(strings.TrimSpace(code), invitee.ReferralCode) {
+		return apperror.Rejected(CodeSelfReferral, "referralCode is the user's own").WithField(codeField)
+	}
 	inviter, err := FindInviter(tx, code)
 	switch {
 	case err != nil:
 		return err
-	case inviter.ID == invitee.ID:
-		return apperror.Rejected(CodeSelfReferral, "referralCode is the user's own").WithField(codeField)
 	case invitee.ReferredBy != nil && *invitee.ReferredBy == inviter.ID:
 		return nil
 	case invitee.ReferredBy != nil:

@@ -6,12 +6,17 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/auth"
 	"florin/server/internal/ledger"
 	"florin/server/internal/plan"
 	"florin/server/internal/user"
 )
+
+type rewardedIdentity struct {
+	IdentityHash []byte
+}
 
 // Outcome is the result of Qualify. It is zero when no referral was decided.
 type Outcome struct {
@@ -58,7 +63,7 @@ func claimReward(tx *gorm.DB, inviterID uuid.UUID, invitee user.User) (bool, err
 		return false, err
 	}
 	// The primary key also decides between two concurrent approvals of one identity.
-	result := tx.Exec("INSERT INTO rewarded_identities (identity_hash) VALUES (?) ON CONFLICT DO NOTHING", invitee.IdentityHash)
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&rewardedIdentity{IdentityHash: invitee.IdentityHash})
 	if result.Error != nil {
 		return false, fmt.Errorf("record rewarded identity invitee_id=%s: %w", invitee.ID, result.Error)
 	}

@@ -22,7 +22,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
     <EmptyState
       icon={isOffline ? WifiOff : CloudAlert}
       color={isOffline ? 'warning' : 'danger'}
-      title={t('common.loadFailed')}
+      title={t(isOffline ? 'common.offline' : 'common.loadFailed')}
       message={message}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />

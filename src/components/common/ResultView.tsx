@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  text: { gap: spacing.sm },
+  text: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -49,6 +49,8 @@ export function Screen({
   // The tab bar already covers the bottom inset.
   const bottomInset =
     useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  // Without a footer, the content scrolls under the home indicator and ends above it.
+  const scrollInset = scroll && !footer ? bottomInset : 0;
   const contentStyle = [styles.content, padded && styles.gutters];
 
   const content = (
@@ -73,13 +75,13 @@ export function Screen({
     // The keyboard covers the bottom inset, so the offset removes it from the padding.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={scrollInset - bottomInset}
       style={styles.screen}
     >
       <View
         style={[
           styles.fill,
-          { paddingTop: insets.top, paddingBottom: bottomInset },
+          { paddingTop: insets.top, paddingBottom: bottomInset - scrollInset },
         ]}
       >
         <ScreenHeader {...headerProps} />
@@ -93,7 +95,11 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
-            contentContainerStyle={[contentStyle, styles.scrollContent]}
+            contentContainerStyle={[
+              contentStyle,
+              styles.scrollContent,
+              { paddingBottom: spacing.md + scrollInset },
+            ]}
             refreshControl={
               onRefresh && (
                 <RefreshControl
@@ -125,7 +131,7 @@ const styles = StyleSheet.create({
   gutters: { paddingHorizontal: spacing.gutter },
   progress: { paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingTop: spacing.xs },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
+  scrollContent: { flexGrow: 1 },
   introduction: {
     gap: spacing.sm,
     paddingTop: spacing.xs,

@@ -11,6 +11,18 @@ async function enterAmount(digits: string) {
 }
 
 describe('TopUpScreen', () => {
+  it('continues with a preset amount', async () => {
+    await renderApp();
+    await openRoute('TopUp');
+
+    fireEvent.press(await screen.findByRole('button', { name: '€50' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Pay €50.00' })
+    ).toBeOnTheScreen();
+  });
+
   it('refuses an amount above the maximum', async () => {
     await renderApp();
 

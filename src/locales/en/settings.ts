@@ -89,7 +89,8 @@ export const settings = {
     emailAction: 'Contact support',
     emailSubject: 'Help with my account',
     transactionSubject: 'Help with transaction {{transactionId}}',
-    safety: 'Florin never asks for your password, your code or your PIN.',
+    safety:
+      'Our support team never asks for your password, your code or your PIN.',
     openFailed: 'No app on this phone can open this link.',
     topics: {
       unknownPayment: {

@@ -92,7 +92,7 @@ export const settings: typeof english = {
     emailSubject: 'Aide concernant mon compte',
     transactionSubject: 'Aide concernant l’opération {{transactionId}}',
     safety:
-      'Florin ne vous demande jamais votre mot de passe, votre code ni votre PIN.',
+      'Notre assistance ne vous demande jamais votre mot de passe, votre code ni votre PIN.',
     openFailed: 'Aucune appli de ce téléphone ne peut ouvrir ce lien.',
     topics: {
       unknownPayment: {

@@ -8,6 +8,7 @@ import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { AmountEntry, Button, Pill, Screen } from '../../common';
+import { PresetAmounts } from './PresetAmounts';
 
 interface CardAmountPageProps {
   account: Schema<'Account'>;
@@ -39,6 +40,8 @@ export function CardAmountPage({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [amountMinor, setAmountMinor] = useState(0);
+  // Each press of a preset restarts the entry from its amount.
+  const [preset, setPreset] = useState({ text: '', pressCount: 0 });
   // Without the limits the user can still continue, because the server enforces them.
   const { data: limits } = useGetLimitsQuery();
 
@@ -68,6 +71,16 @@ export function CardAmountPage({
     >
       {methodControl}
       <AmountEntry
+        key={preset.pressCount}
+        initialText={preset.text}
+        accessory={
+          <PresetAmounts
+            currency={currency}
+            onSelect={(text) =>
+              setPreset({ text, pressCount: preset.pressCount + 1 })
+            }
+          />
+        }
         currency={currency}
         onChange={setAmountMinor}
         error={error}

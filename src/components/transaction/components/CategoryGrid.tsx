@@ -50,6 +50,7 @@ export function CategoryGrid({
               color={isSelected ? 'textOnFill' : color}
             />
             <AppText
+              align="center"
               variant={isSelected ? 'secondaryStrong' : 'secondary'}
               color={isSelected ? 'textOnFill' : 'textPrimary'}
             >
@@ -65,7 +66,7 @@ export function CategoryGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    minWidth: '31%',
+    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,

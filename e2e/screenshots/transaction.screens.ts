@@ -16,7 +16,7 @@ test('a card payment and its category', async ({
     requires3ds: false,
   });
   await app.pressButton(/^Marché Bastille/);
-  await expect(app.getText(t('cards.payment.paidWith'))).toBeVisible();
+  await expect(app.getText(/•••• \d{4}/)).toBeVisible();
   await capture('card-payment');
 
   await app.pressButton(t('transaction.category'));

@@ -13,6 +13,10 @@ describe('formatDate', () => {
     );
   });
 
+  it('writes the first day of a month as an ordinal in French', () => {
+    expect(formatDate('2027-02-01', 'd MMMM', 'fr')).toBe('1er février');
+  });
+
   it('names a month in French', () => {
     expect(formatDate('2027-08', 'LLLL', 'fr')).toBe('août');
   });

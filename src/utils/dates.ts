@@ -21,7 +21,12 @@ export function formatDate(
   pattern: string,
   language: Language
 ): string {
-  return format(parseDate(input), pattern, { locale: DATE_LOCALES[language] });
+  const date = parseDate(input);
+  // French writes only the first day of a month as an ordinal: "1er mars".
+  const isOrdinal = language === 'fr' && date.getDate() === 1;
+  return format(date, isOrdinal ? pattern.replace(/\bd\b/, 'do') : pattern, {
+    locale: DATE_LOCALES[language],
+  });
 }
 
 /** Returns the local calendar date of `date` as `YYYY-MM-DD`. */

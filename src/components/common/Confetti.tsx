@@ -15,21 +15,24 @@ const CONFETTI_COLORS = [
 
 /** One burst over its parent. It is left out under Reduce Motion. */
 export function Confetti() {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [hasEnded, setHasEnded] = useState(false);
   if (useReduceMotion() || hasEnded) {
     return null;
   }
   return (
     <View aria-hidden style={styles.layer}>
-      <ConfettiCannon
-        count={60}
-        origin={{ x: width / 2, y: 0 }}
-        colors={CONFETTI_COLORS}
-        fallSpeed={2400}
-        fadeOut
-        onAnimationEnd={() => setHasEnded(true)}
-      />
+      {/* The cannon fires from the bottom of its parent and rises by the window's height. */}
+      <View style={{ height }}>
+        <ConfettiCannon
+          count={60}
+          origin={{ x: width / 2, y: 0 }}
+          colors={CONFETTI_COLORS}
+          fallSpeed={2400}
+          fadeOut
+          onAnimationEnd={() => setHasEnded(true)}
+        />
+      </View>
     </View>
   );
 }

@@ -29,9 +29,10 @@ function describeTransaction(
   transaction: Transaction,
   when: string
 ): string {
-  const { status, note, category } = transaction;
+  const { status, kind, counterparty, note, category } = transaction;
   if (status === 'completed') {
-    return `${note || t(`common.categories.${category}`)} · ${when}`;
+    const detail = kind === 'topup' ? counterparty : note;
+    return `${detail || t(`common.categories.${category}`)} · ${when}`;
   }
   return `${translateStatus(t, transaction)} · ${translateFailureReason(t, transaction) ?? when}`;
 }

@@ -12,14 +12,12 @@ function isKnownFailureReason(
   return reason in common.failureReasons;
 }
 
-/** The counterparty of a top-up is only a masked card number, so its title also names the kind. */
+/** The counterparty of a top-up is only a masked card number, so its title is its kind. */
 export function translateTitle(
   t: TFunction,
   { kind, counterparty }: Transaction
 ): string {
-  return kind === 'topup'
-    ? t('common.topUpTitle', { card: counterparty })
-    : counterparty;
+  return kind === 'topup' ? t('common.topUp') : counterparty;
 }
 
 /** A failed card operation is "Declined"; any other failure is "Failed". */

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { MerchantSummary } from '../activity';
 import { CardPaymentDetails } from '../cards/components/CardPaymentDetails';
 import { Button, ErrorState, OfflineBanner, Screen, Spacer } from '../common';
+import { TransferDetails } from '../transfers/components/TransferDetails';
 import { CategoryPanel } from './components/CategoryPanel';
 import { TransactionFacts } from './components/TransactionFacts';
 import {
@@ -37,6 +38,7 @@ export function TransactionDetailScreen({
       <TransactionSummary transaction={transaction} />
       <TransactionFacts transaction={transaction} />
       <CardPaymentDetails transaction={transaction} />
+      <TransferDetails transaction={transaction} />
       <CategoryPanel transaction={transaction} />
       <MerchantSummary transaction={transaction} />
       <Spacer />

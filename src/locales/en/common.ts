@@ -36,7 +36,7 @@ export const common = {
   codeProgress: '{{filledCount}} of {{length}} digits entered',
   pagePosition: 'Page {{position}} of {{total}}',
   cardEnding: 'Card ending in {{last4}}',
-  topUpTitle: 'Top-up {{card}}',
+  topUp: 'Top-up',
   categories: {
     groceries: 'Groceries',
     eating_out: 'Eating out',

@@ -1,6 +1,7 @@
 export const transaction = {
   status: 'Status',
   type: 'Type',
+  debitCard: 'Card',
   reference: 'Reference',
   note: 'Note',
   fee: 'Fee',

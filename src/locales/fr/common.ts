@@ -22,7 +22,8 @@ export const common: typeof english = {
   seeAll: 'Tout voir',
   openSettings: 'Ouvrir les réglages',
   offline: 'Vous êtes hors ligne',
-  offlineSince: 'Vous êtes hors ligne · Mise à jour\u00a0: {{time}}',
+  offlineSince:
+    'Vous êtes hors ligne · Mis\u00a0à\u00a0jour\u00a0:\u00a0{{time}}',
   lastUpdated: 'Mise à jour\u00a0: {{time}}',
   today: 'Aujourd’hui',
   yesterday: 'Hier',
@@ -38,7 +39,7 @@ export const common: typeof english = {
   codeProgress: 'Chiffres saisis\u00a0: {{filledCount}} sur {{length}}',
   pagePosition: 'Page {{position}} sur {{total}}',
   cardEnding: 'Carte se terminant par {{last4}}',
-  topUpTitle: 'Recharge {{card}}',
+  topUp: 'Recharge',
   categories: {
     groceries: 'Courses',
     eating_out: 'Restaurants',

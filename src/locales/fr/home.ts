@@ -10,7 +10,8 @@ export const home: typeof english = {
   topUp: 'Ajouter',
   send: 'Envoyer',
   cards: 'Cartes',
-  refreshFailed: 'Actualisation impossible · Mise à jour\u00a0: {{time}}',
+  refreshFailed:
+    'Actualisation impossible · Mis\u00a0à\u00a0jour\u00a0:\u00a0{{time}}',
   spending: {
     title: 'Dépensé en {{month}}',
     budget: 'Budget',

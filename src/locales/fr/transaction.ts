@@ -3,6 +3,7 @@ import type { transaction as english } from '../en/transaction';
 export const transaction: typeof english = {
   status: 'Statut',
   type: 'Type',
+  debitCard: 'Carte',
   reference: 'Référence',
   note: 'Note',
   fee: 'Frais',

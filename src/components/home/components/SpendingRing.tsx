@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 
+import { useIsContentCovered } from '../../../hooks/useIsContentCovered';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
 import { type ColorName, colors, durationsMs } from '../../../theme';
 import { AppText } from '../../common';
@@ -30,9 +31,14 @@ interface SpendingRingProps {
 
 function useGrowthStyle() {
   const reduceMotion = useReduceMotion();
+  const isCovered = useIsContentCovered();
   const progress = useAnimatedValue(0);
 
   useEffect(() => {
+    // At launch, Home mounts under the lock screen.
+    if (isCovered) {
+      return;
+    }
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: reduceMotion ? 0 : durationsMs.long,
@@ -41,7 +47,7 @@ function useGrowthStyle() {
     });
     animation.start();
     return () => animation.stop();
-  }, [progress, reduceMotion]);
+  }, [isCovered, progress, reduceMotion]);
 
   return {
     opacity: progress,

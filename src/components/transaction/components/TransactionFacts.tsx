@@ -64,6 +64,12 @@ export function TransactionFacts({
             : t(`transaction.kinds.${kind}`)
         }
       />
+      {kind === 'topup' && (
+        <DetailRow
+          label={t('transaction.debitCard')}
+          value={transaction.counterparty}
+        />
+      )}
       {note ? (
         <DetailRow
           label={t(

@@ -13,8 +13,7 @@ export interface TransactionFilter {
   month?: string;
 }
 
-export const { useListTransactionsInfiniteQuery, useGetMerchantSummaryQuery } =
-  api.injectEndpoints({
+export const activityApi = api.injectEndpoints({
     endpoints: (build) => ({
       listTransactions: build.infiniteQuery<
         Schema<'TransactionPage'>,
@@ -43,3 +42,5 @@ export const { useListTransactionsInfiniteQuery, useGetMerchantSummaryQuery } =
       }),
     }),
   });
+
+export const { useListTransactionsInfiniteQuery, useGetMerchantSummaryQuery } = activityApi;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetBudgetQuery } from '../../api/endpoints/budget';
 import type { Schema } from '../../api/types';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { radii, sizes } from '../../theme';
 import { ErrorState, OfflineBanner, Screen, Skeleton } from '../common';
 import { PermissionBanner } from '../notifications';
@@ -53,11 +54,12 @@ export function BudgetScreen() {
     isFetching,
     refetch,
   } = useGetBudgetQuery({ month: selectedMonth });
+  const refreshProps = usePullToRefresh(refetch);
   const month = selectedMonth ?? lastBudget?.month;
   const hasFailed = error !== undefined && !isFetching;
 
   return (
-    <Screen title={t('budget.title')}>
+    <Screen title={t('budget.title')} {...refreshProps}>
       {budget && <OfflineBanner />}
       {month && lastBudget ? (
         <MonthSwitcher

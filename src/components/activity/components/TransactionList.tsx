@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import type { TransactionFilter } from '../../../api/endpoints/activity';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { colors, spacing } from '../../../theme';
 import {
   AppText,
@@ -52,19 +53,13 @@ export function TransactionList({
     () => buildListItems(transactions ?? []),
     [transactions]
   );
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refetch);
 
   const openTransaction = useCallback(
     (transactionId: string) =>
       navigation.navigate('TransactionDetail', { transactionId }),
     [navigation]
   );
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
 
   function renderEmptyList() {
     if (transactions) {
@@ -123,8 +118,7 @@ export function TransactionList({
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
+          {...refreshProps}
           tintColor={colors.textMuted}
           colors={[colors.accent]}
           progressBackgroundColor={colors.surfaceRaised}

@@ -32,7 +32,9 @@ test('a member sets a budget, watches a card payment use it, and opens the alert
   await app.restart();
   // Setting the clock runs the periodic tasks.
   await app.advanceClock(1000);
-  const [alert] = await devServer.get<Push[]>(`/dev/pushes?userId=${member.userId}`);
+  const [alert] = await devServer.get<Push[]>(
+    `/dev/pushes?userId=${member.userId}`
+  );
   expect(alert?.title).toBe('Monthly budget: 80% used');
   await app.updateDevice({ pressedNotification: alert!.data });
   await app.unlock();

@@ -14,33 +14,34 @@ export interface TransactionFilter {
 }
 
 export const activityApi = api.injectEndpoints({
-    endpoints: (build) => ({
-      listTransactions: build.infiniteQuery<
-        Schema<'TransactionPage'>,
-        TransactionFilter,
-        string | null
-      >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (lastPage) => lastPage.nextCursor,
+  endpoints: (build) => ({
+    listTransactions: build.infiniteQuery<
+      Schema<'TransactionPage'>,
+      TransactionFilter,
+      string | null
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+      },
+      query: ({ queryArg: filter, pageParam: cursor }) => ({
+        path: '/transactions',
+        params: {
+          ...filter,
+          cursor: cursor ?? undefined,
+          limit: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE,
         },
-        query: ({ queryArg: filter, pageParam: cursor }) => ({
-          path: '/transactions',
-          params: {
-            ...filter,
-            cursor: cursor ?? undefined,
-            limit: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE,
-          },
-        }),
-        providesTags: ['Transaction'],
       }),
-      getMerchantSummary: build.query<Schema<'MerchantSummary'>, string>({
-        query: (transactionId) => ({
-          path: `/transactions/${transactionId}/merchant-summary`,
-        }),
-        providesTags: ['Transaction'],
-      }),
+      providesTags: ['Transaction'],
     }),
-  });
+    getMerchantSummary: build.query<Schema<'MerchantSummary'>, string>({
+      query: (transactionId) => ({
+        path: `/transactions/${transactionId}/merchant-summary`,
+      }),
+      providesTags: ['Transaction'],
+    }),
+  }),
+});
 
-export const { useListTransactionsInfiniteQuery, useGetMerchantSummaryQuery } = activityApi;
+export const { useListTransactionsInfiniteQuery, useGetMerchantSummaryQuery } =
+  activityApi;

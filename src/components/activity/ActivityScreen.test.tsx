@@ -12,12 +12,15 @@ import type { Schema } from '../../api/types';
 
 const SEARCH_LABEL = 'Search by name, note or amount';
 
-function buildPayment(counterparty: string, createdAt = '2027-01-10T11:00:00Z') {
+function buildPayment(
+  counterparty: string,
+  createdAt = '2027-01-10T11:00:00Z'
+) {
   return buildTransaction({ id: counterparty, counterparty, createdAt });
 }
 
 async function openActivity(
-  listTransactions: (query: { cursor?: string; query?: string }) => Schema<'TransactionPage'>
+  listTransactions: (query: Record<string, string>) => Schema<'TransactionPage'>
 ) {
   const environment = await renderApp({
     now: '2027-01-10T12:00:00Z',
@@ -70,7 +73,9 @@ it('retries a failed next page below the loaded rows', async () => {
   await screen.findByText('Bakery');
   reachListEnd();
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
-  server.on('get', '/transactions', () => ({ items: [buildPayment('Cinema')] }));
+  server.on('get', '/transactions', () => ({
+    items: [buildPayment('Cinema')],
+  }));
 
   fireEvent.press(retryButton);
 
@@ -98,7 +103,9 @@ it('clears the search from the no-match state', async () => {
   }));
   fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'zebra');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show everything' }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Show everything' })
+  );
 
   expect(await screen.findByText('Bakery')).toBeOnTheScreen();
   expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');

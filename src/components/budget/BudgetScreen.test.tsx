@@ -14,7 +14,8 @@ const PROGRESS: Schema<'BudgetProgress'> = {
 
 async function openBudget(overrides: Partial<Schema<'Budget'>> = {}) {
   const environment = await renderApp({
-    routes: (server) => server.on('get', '/budget', () => buildBudget(overrides)),
+    routes: (server) =>
+      server.on('get', '/budget', () => buildBudget(overrides)),
   });
   await openRoute('Budget');
   await screen.findByText('Spent so far');
@@ -72,7 +73,9 @@ it('offers no editing in a finished month', async () => {
   await pressButtons('Previous month');
 
   await screen.findByText('Spent in December');
-  expect(screen.queryByRole('button', { name: /Edit budget|Add a budget/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Edit budget|Add a budget/ })
+  ).toBeNull();
 });
 
 it('leads back from a month that failed to load', async () => {
@@ -97,7 +100,9 @@ it("opens a category's transactions of the month", async () => {
   await pressButtons('Transport, €25.00, 25% of spending');
 
   await screen.findByText('Nothing spent in January.');
-  expect(server.getRequests('get', '/transactions').at(-1)?.query).toMatchObject({
+  expect(
+    server.getRequests('get', '/transactions').at(-1)?.query
+  ).toMatchObject({
     category: 'transport',
     month: '2027-01',
   });
@@ -122,7 +127,12 @@ it("shows the server's refusal beside the amount", async () => {
     throw new TestServerError(422, 'invalid_budget_amount');
   });
 
-  await pressButtons(/^Set a monthly budget/, 'Decimal separator', '5', 'Save budget');
+  await pressButtons(
+    /^Set a monthly budget/,
+    'Decimal separator',
+    '5',
+    'Save budget'
+  );
 
   expect(
     await screen.findByText('Choose a budget between 1 and 1,000,000.')

@@ -6,7 +6,11 @@ const HEIGHT = 116;
 
 it('puts the highest of both months and the budget at the top', () => {
   const budget = buildBudget({
-    progress: { limitMinor: 50000, remainingMinor: 40000, status: 'within_limit' },
+    progress: {
+      limitMinor: 50000,
+      remainingMinor: 40000,
+      status: 'within_limit',
+    },
   });
 
   expect(createChartScale(budget, WIDTH, HEIGHT).getY(50000)).toBe(8);
@@ -19,7 +23,10 @@ it('keeps a negative total inside the canvas', () => {
 });
 
 it('draws a month without spending on the baseline', () => {
-  const budget = buildBudget({ cumulativeMinor: [0], previousCumulativeMinor: [] });
+  const budget = buildBudget({
+    cumulativeMinor: [0],
+    previousCumulativeMinor: [],
+  });
 
   expect(createChartScale(budget, WIDTH, HEIGHT).getY(0)).toBe(108);
 });
@@ -29,7 +36,9 @@ it.each([
   [158, 15],
   [400, 31],
 ])('maps a touch at x=%i to day %i', (x, expectedDay) => {
-  expect(createChartScale(buildBudget(), WIDTH, HEIGHT).getDay(x)).toBe(expectedDay);
+  expect(createChartScale(buildBudget(), WIDTH, HEIGHT).getDay(x)).toBe(
+    expectedDay
+  );
 });
 
 it('compares a last day with the whole of a longer previous month', () => {

@@ -14,7 +14,8 @@ async function renderSettings(notificationPermission: PermissionStatus) {
   return environment;
 }
 
-const getBudgetSwitch = () => screen.getByRole('switch', { name: 'Budget alerts' });
+const getBudgetSwitch = () =>
+  screen.getByRole('switch', { name: 'Budget alerts' });
 
 it('sends only the changed preference', async () => {
   const { server } = await renderSettings('granted');
@@ -22,9 +23,9 @@ it('sends only the changed preference', async () => {
   fireEvent(getBudgetSwitch(), 'valueChange', false);
 
   await waitFor(() =>
-    expect(server.getRequests('patch', '/notification-preferences')).toMatchObject([
-      { body: { budgetAlerts: false } },
-    ])
+    expect(
+      server.getRequests('patch', '/notification-preferences')
+    ).toMatchObject([{ body: { budgetAlerts: false } }])
   );
   expect(getBudgetSwitch()).not.toBeChecked();
 });
@@ -58,7 +59,9 @@ it('links to the system settings when permission is denied', async () => {
   const { services } = await renderSettings('denied');
   const openSettings = jest.spyOn(services.links, 'openSettings');
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Open settings/i }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: /^Open settings/i })
+  );
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -68,7 +71,9 @@ it('notices a permission granted in the system settings', async () => {
   await screen.findByText(DENIED_TITLE);
 
   act(() => device.update({ appStatus: 'inactive' }));
-  act(() => device.update({ appStatus: 'active', notificationPermission: 'granted' }));
+  await act(async () =>
+    device.update({ appStatus: 'active', notificationPermission: 'granted' })
+  );
 
-  await waitFor(() => expect(screen.queryByText(DENIED_TITLE)).toBeNull());
+  expect(screen.queryByText(DENIED_TITLE)).not.toBeOnTheScreen();
 });

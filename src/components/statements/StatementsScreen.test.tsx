@@ -3,12 +3,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithServices, TestServerError } from '../../../dev/testing';
 import { StatementsScreen } from './StatementsScreen';
 
+const encodeAscii = (text: string) =>
+  new Uint8Array([...text].map((character) => character.charCodeAt(0))).buffer;
+
 async function openDecemberSheet() {
   const environment = await renderWithServices(<StatementsScreen />, {
     routes: (server) =>
-      server.on('get', '/statements/{month}', ({ query }) => `${query.format}`),
+      server.on('get', '/statements/{month}', ({ query }) =>
+        encodeAscii(`${query.format}`)
+      ),
   });
-  fireEvent.press(await screen.findByRole('button', { name: /^December 2026/ }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: /^December 2026/ })
+  );
   await screen.findByRole('button', { name: 'Share PDF' });
   return environment;
 }
@@ -23,16 +30,19 @@ it('shows a closing balance only for a finished month', async () => {
 it.each([
   ['Share PDF', 'Florin-statement-2026-12.pdf', 'application/pdf', 'pdf'],
   ['Share CSV', 'Florin-statement-2026-12.csv', 'text/csv', 'csv'],
-])('%s hands the file to the share sheet', async (name, fileName, mimeType, body) => {
-  const { device } = await openDecemberSheet();
+])(
+  '%s hands the file to the share sheet',
+  async (name, fileName, mimeType, body) => {
+    const { device } = await openDecemberSheet();
 
-  fireEvent.press(screen.getByRole('button', { name }));
+    fireEvent.press(screen.getByRole('button', { name }));
 
-  await waitFor(() => expect(device.records.sharedFiles).toHaveLength(1));
-  const [file] = device.records.sharedFiles;
-  expect(file).toMatchObject({ fileName, mimeType });
-  expect(String.fromCharCode(...file!.content)).toBe(body);
-});
+    await waitFor(() => expect(device.records.sharedFiles).toHaveLength(1));
+    const [file] = device.records.sharedFiles;
+    expect(file).toMatchObject({ fileName, mimeType });
+    expect(String.fromCharCode(...file!.content)).toBe(body);
+  }
+);
 
 it('shares nothing and says why when the download fails', async () => {
   const { device, server } = await openDecemberSheet();
@@ -58,10 +68,13 @@ it('disables sharing while offline', async () => {
 
 it('shares the account details as a PDF', async () => {
   const { device } = await renderWithServices(<StatementsScreen />, {
-    routes: (server) => server.on('get', '/account-details', () => '%PDF'),
+    routes: (server) =>
+      server.on('get', '/account-details', () => encodeAscii('%PDF')),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Account details/ }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: /^Account details/ })
+  );
 
   await waitFor(() =>
     expect(device.records.sharedFiles).toMatchObject([

@@ -97,8 +97,8 @@ function addOffboardingRoutes(server: TestServer): void {
   const getTimestamp = () => new Date(server.clock.now()).toISOString();
   let closure = buildClosure();
   server.on('get', '/data-export', () => ({
-    exportedAt: getTimestamp(),
-    data: { profile: { firstName: 'Léa' } },
+    exportedAt: '2027-01-10T12:00:00Z',
+    data: { name: 'Léa' },
   }));
   server.on('get', '/closure', () => closure);
   server.on('post', '/closure', () => {

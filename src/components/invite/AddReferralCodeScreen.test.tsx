@@ -1,13 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openRoute, renderApp } from '../../../dev/testing';
+import {
+  openRoute,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
 import { KNOWN_REFERRAL_CODE } from '../../../dev/testServer/routes/plans';
 
 async function submitCode(code: string) {
   const environment = await renderApp();
   await openRoute('AddReferralCode');
-  fireEvent.changeText(await screen.findByLabelText('Referral code'), code);
-  fireEvent.press(screen.getByRole('button', { name: 'Add code' }));
+  await typeText('Referral code', code);
+  await pressButton('Add code');
   return environment;
 }
 

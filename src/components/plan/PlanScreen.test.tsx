@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   openRoute,
+  pressButton,
   renderApp,
   TestServerError,
   TestServerTimeout,
@@ -23,11 +24,6 @@ function openPlanWith(subscription: Partial<Schema<'Subscription'>>) {
     routes: (server) =>
       server.on('get', '/plan', () => buildPlanOverview(subscription)),
   });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('subscribing', () => {

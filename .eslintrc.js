@@ -80,7 +80,13 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
     },
     {
       files: ['src/**/*.{ts,tsx}'],

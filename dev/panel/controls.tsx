@@ -64,7 +64,7 @@ export function ActionButton({ label, onPress }: ActionButtonProps) {
 interface FieldProps<Value> {
   label: string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Checkbox({ label, value, onChange }: FieldProps<boolean>) {

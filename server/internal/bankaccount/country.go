@@ -47,7 +47,7 @@ var sepaCountries = []string{
 // GetFormat returns the account format of an ISO 3166-1 alpha-2 country.
 func GetFormat(country string) (Format, error) {
 	region, err := language.ParseRegion(country)
-	if err != nil || !region.IsCountry() || region.String() != country {
+	if err != nil || !region.IsCountry() || region.Canonicalize().String() != country {
 		return "", apperror.Invalid(CodeUnknownCountry, "country=%q is not an ISO 3166-1 alpha-2 code", country).WithField("country")
 	}
 	bankingCountry := getBankingCountry(country)

@@ -215,3 +215,18 @@ func TestPayout_IsSentAfterBeneficiaryIsDeleted(t *testing.T) {
 
 	assert.Equal(t, simulator.AnnaWeberIBAN, f.WaitForPayout(sent.ID).Request.Account.IBAN)
 }
+
+func TestApplyPayoutResult_PublishesToSocketOnAnotherInstance(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, 100_00)
+	otherURL, err := f.StartInstance()
+	require.NoError(t, err)
+	socket := f.ConnectEvents(otherURL, f.sender)
+	sent := f.SendTransfer(f.sender, f.newBankRequest(40_00))
+	expectedEvents := []apigen.LiveEvent{{Type: "account_changed"}, {Type: "transfer_changed", ID: &sent.ID}}
+	require.Equal(t, expectedEvents, []apigen.LiveEvent{socket.ReadEvent(), socket.ReadEvent()})
+
+	f.AdvancePayout(sent.ID, simulator.PayoutsSucceed)
+
+	assert.Equal(t, expectedEvents, []apigen.LiveEvent{socket.ReadEvent(), socket.ReadEvent()})
+}

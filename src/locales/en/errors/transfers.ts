@@ -4,7 +4,8 @@ export const transfersErrors = {
   self_transfer: "This is your own account, so you can't send money to it",
   recipient_unavailable: "This account can't receive money",
   fee_changed: 'The fee has changed. Check the new total before you send.',
-  draft_expired: 'This review has expired. Nothing was taken.',
+  draft_expired:
+    'This review timed out and nothing was taken. Check it and confirm again.',
   quote_expired: 'This rate has expired. Nothing was taken.',
   rates_unavailable: 'Rates unavailable, try later',
   currency_not_supported: "We can't send this currency at the moment",

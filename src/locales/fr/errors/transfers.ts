@@ -9,7 +9,8 @@ export const transfersErrors: typeof english = {
   recipient_unavailable: 'Ce compte ne peut pas recevoir d’argent',
   fee_changed:
     'Les frais ont changé. Vérifiez le nouveau total avant d’envoyer.',
-  draft_expired: 'Ce récapitulatif a expiré. Rien n’a été débité.',
+  draft_expired:
+    'Le délai est écoulé et rien n’a été débité. Vérifiez, puis confirmez à nouveau.',
   quote_expired: 'Ce taux a expiré. Rien n’a été débité.',
   rates_unavailable: 'Taux indisponibles, réessayez plus tard',
   currency_not_supported:

@@ -182,7 +182,7 @@ test('a delivered card is activated with its digits and a PIN', async ({
   const last4 = await shipPhysicalCard(devServer, member, 'delivered');
   await app.openAs(member);
   await openTab(app, 'Cards');
-  await app.pressButton(/^Physical card/);
+  await app.getButton(/^Physical card/).scrollIntoViewIfNeeded();
 
   await app.pressButton('Activate card');
   await app.page.getByLabel('Last 4 digits').fill(last4);

@@ -14,6 +14,7 @@ import {
   Screen,
   TextField,
 } from '../common';
+import { CardPreview } from './components/CardPreview';
 import { PinEntry } from './components/PinEntry';
 
 export function ActivateCardScreen({
@@ -134,6 +135,7 @@ export function ActivateCardScreen({
         autoFocus
         onSubmitEditing={submitDigits}
       />
+      <CardPreview holderName={data?.holderName} last4={last4.padEnd(4, '_')} />
     </Screen>
   );
 }

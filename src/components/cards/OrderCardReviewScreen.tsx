@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useListCardsQuery } from '../../api/endpoints/cards';
 import { type ApiError, convertToApiError } from '../../api/errors';
@@ -19,12 +18,12 @@ import {
   ErrorState,
   OfflineBanner,
   Panel,
-  PaymentCard,
   ResultView,
   Screen,
   SkeletonRows,
 } from '../common';
 import { findCardByType } from './cardRules';
+import { CardPreview } from './components/CardPreview';
 import { OrderErrorBanner } from './components/OrderErrorBanner';
 import { formatDeliveryAddress } from './formatCard';
 
@@ -145,9 +144,7 @@ export function OrderCardReviewScreen({
       }
     >
       <OfflineBanner />
-      <View style={styles.preview} aria-hidden>
-        <PaymentCard variant="physical" holderName={cardList.holderName} />
-      </View>
+      <CardPreview holderName={cardList.holderName} />
       <Panel>
         <DetailRow
           label={t('cards.order.deliverTo')}
@@ -175,7 +172,3 @@ export function OrderCardReviewScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { alignSelf: 'center', width: '72%' },
-});

@@ -2,6 +2,18 @@ import type { Schema } from '../../api/types';
 
 export type CardSwitch = 'onlineEnabled' | 'contactlessEnabled' | 'atmEnabled';
 
+export type DisplayedStatus =
+  Schema<'CardStatus'> | 'notOrdered' | 'activationLocked';
+
+export function getDisplayedStatus(card?: Schema<'Card'>): DisplayedStatus {
+  if (!card) {
+    return 'notOrdered';
+  }
+  return card.delivery?.remainingActivationAttempts === 0
+    ? 'activationLocked'
+    : card.status;
+}
+
 /** Whether the card has been activated and has not ended. */
 export function isCardInUse({ status }: Schema<'CardSummary'>): boolean {
   return status === 'active' || status === 'frozen';

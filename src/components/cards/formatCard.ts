@@ -17,5 +17,5 @@ export function formatDeliveryAddress({
   postalCode,
   city,
 }: Schema<'HomeAddress'>): string {
-  return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join(', ');
+  return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join('\n');
 }

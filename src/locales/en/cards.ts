@@ -9,6 +9,7 @@ export const cards = {
     ordered: 'Ordered',
     shipped: 'On its way',
     inactive: 'Ready to activate',
+    activationLocked: 'Activation blocked',
     active: 'Active',
     frozen: 'Frozen',
     lost: 'Reported lost',
@@ -183,6 +184,7 @@ export const cards = {
   },
   payment: {
     paidWith: 'Paid with',
+    triedWith: 'Card used',
     refundedTo: 'Refunded to',
     method: 'Method',
     firstHeld: 'First held',

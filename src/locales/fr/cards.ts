@@ -11,6 +11,7 @@ export const cards: typeof english = {
     ordered: 'Commandée',
     shipped: 'En route',
     inactive: 'À activer',
+    activationLocked: 'Activation bloquée',
     active: 'Active',
     frozen: 'Gelée',
     lost: 'Déclarée perdue',
@@ -200,7 +201,8 @@ export const cards: typeof english = {
     atm: 'Distributeur',
   },
   payment: {
-    paidWith: 'Carte',
+    paidWith: 'Payé avec',
+    triedWith: 'Carte utilisée',
     refundedTo: 'Remboursé sur',
     method: 'Mode',
     firstHeld: 'Montant réservé',

@@ -5,7 +5,7 @@ import type { Schema } from '../../../api/types';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { Touchable } from '../../common';
-import { findCardByType, isCardInUse } from '../cardRules';
+import { findCardByType, getDisplayedStatus, isCardInUse } from '../cardRules';
 import { useCardReveal } from '../hooks/useCardReveal';
 import { CardCarousel } from './CardCarousel';
 import { CardFace } from './CardFace';
@@ -59,7 +59,7 @@ export function CardBrowser({ cardList }: CardBrowserProps) {
     const summary = [
       t(`cards.names.${type}`),
       card?.last4 && t('cards.endingIn', { last4: card.last4 }),
-      t(`cards.statuses.${card?.status ?? 'notOrdered'}`),
+      t(`cards.statuses.${getDisplayedStatus(card)}`),
       isSelected && detailsText,
     ];
     return {

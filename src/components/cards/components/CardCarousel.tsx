@@ -1,9 +1,11 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -26,15 +28,17 @@ export function CardCarousel({
 }: CardCarouselProps) {
   const scrollView = useRef<ScrollView>(null);
   const scrolledIndex = useRef(0);
-  const [pageWidth, setPageWidth] = useState(0);
+  const isFocused = useIsFocused();
+  const pageWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const pageInterval = pageWidth + PAGE_GAP;
 
   useEffect(() => {
     // A swipe already moves the pages; scroll only for a selection made elsewhere.
-    if (index !== scrolledIndex.current) {
+    // A covered screen cannot scroll, so that waits for its focus.
+    if (isFocused && index !== scrolledIndex.current) {
       scrollView.current?.scrollTo({ x: index * pageInterval });
     }
-  }, [index, pageInterval]);
+  }, [index, isFocused, pageInterval]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const nearestIndex = Math.round(
@@ -47,10 +51,7 @@ export function CardCarousel({
   }
 
   return (
-    <View
-      style={styles.carousel}
-      onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
-    >
+    <View style={styles.carousel}>
       <ScrollView
         ref={scrollView}
         horizontal
@@ -68,7 +69,9 @@ export function CardCarousel({
           </View>
         ))}
       </ScrollView>
-      <PageDots count={pages.length} index={index} />
+      <View style={styles.dots}>
+        <PageDots count={pages.length} index={index} />
+      </View>
     </View>
   );
 }
@@ -76,5 +79,6 @@ export function CardCarousel({
 const styles = StyleSheet.create({
   carousel: { gap: spacing.md },
   scrollView: { marginHorizontal: -spacing.gutter },
+  dots: { alignItems: 'center' },
   pages: { gap: PAGE_GAP, paddingHorizontal: spacing.gutter },
 });

@@ -12,26 +12,38 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { type cardPalettes, durationsMs, spacing } from '../../../theme';
-import { type IconComponent, PaymentCard, PaymentCardText } from '../../common';
+import {
+  type ColorName,
+  durationsMs,
+  getTint,
+  radii,
+  spacing,
+} from '../../../theme';
+import {
+  type IconComponent,
+  PaymentCard,
+  PaymentCardText,
+  type PaymentCardVariant,
+} from '../../common';
+import { type DisplayedStatus, getDisplayedStatus } from '../cardRules';
 
-type Variant = keyof typeof cardPalettes;
+interface StatusStyle {
+  /** Without one, the card keeps the design of its type. */
+  variant?: PaymentCardVariant;
+  icon?: IconComponent;
+  outline?: ColorName;
+}
 
-export type DisplayedStatus = Schema<'CardStatus'> | 'notOrdered';
-
-/** A status without a variant keeps the design of its card type. */
-const STATUS_STYLES: Record<
-  DisplayedStatus,
-  { variant?: Variant; icon?: IconComponent }
-> = {
+const STATUS_STYLES: Record<DisplayedStatus, StatusStyle> = {
   notOrdered: { icon: Plus },
-  ordered: { variant: 'inactive', icon: Clock },
-  shipped: { variant: 'inactive', icon: Truck },
-  inactive: { icon: Lock },
+  ordered: { variant: 'inactive', icon: Clock, outline: 'textMuted' },
+  shipped: { variant: 'inactive', icon: Truck, outline: 'accent' },
+  inactive: { icon: Lock, outline: 'positive' },
+  activationLocked: { variant: 'inactive', icon: Lock, outline: 'danger' },
   active: {},
   frozen: { variant: 'frozen', icon: Snowflake },
-  lost: { variant: 'inactive', icon: ShieldAlert },
-  expired: { variant: 'inactive', icon: CalendarX },
+  lost: { variant: 'inactive', icon: ShieldAlert, outline: 'danger' },
+  expired: { variant: 'inactive', icon: CalendarX, outline: 'warning' },
   cancelled: { variant: 'inactive', icon: Ban },
 };
 
@@ -46,8 +58,8 @@ interface CardFaceProps {
 export function CardFace({ type, card, holderName, details }: CardFaceProps) {
   const { t } = useTranslation();
   const rotateY = useFlipRotation(details !== undefined);
-  const status = card?.status ?? 'notOrdered';
-  const { variant = type, icon } = STATUS_STYLES[status];
+  const status = getDisplayedStatus(card);
+  const { variant = type, icon, outline } = STATUS_STYLES[status];
 
   return (
     <Animated.View style={{ transform: [{ perspective: 1000 }, { rotateY }] }}>
@@ -65,6 +77,11 @@ export function CardFace({ type, card, holderName, details }: CardFaceProps) {
       >
         {details && <RevealedDetails details={details} variant={variant} />}
       </PaymentCard>
+      {outline && (
+        <View
+          style={[styles.outline, { borderColor: getTint(outline, 0.6) }]}
+        />
+      )}
     </Animated.View>
   );
 }
@@ -90,7 +107,7 @@ function useFlipRotation(isRevealed: boolean) {
 
 interface RevealedDetailsProps {
   details: Schema<'CardDetails'>;
-  variant: Variant;
+  variant: PaymentCardVariant;
 }
 
 function RevealedDetails({ details, variant }: RevealedDetailsProps) {
@@ -127,6 +144,12 @@ function RevealedDetails({ details, variant }: RevealedDetailsProps) {
 }
 
 const styles = StyleSheet.create({
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.panel,
+    borderWidth: 1.5,
+  },
   details: { gap: spacing.xs },
   fields: { flexDirection: 'row', gap: spacing.xxl },
 });

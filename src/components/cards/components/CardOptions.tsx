@@ -10,6 +10,7 @@ import { Banner, Button, DetailRow, ListRow, Panel } from '../../common';
 import {
   canOrderPhysicalCard,
   findCardByType,
+  getDisplayedStatus,
   isCardInUse,
 } from '../cardRules';
 import type { CardReveal } from '../hooks/useCardReveal';
@@ -118,7 +119,7 @@ function DeliveryOptions({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const hasShipped = card.status !== 'ordered';
-  const isLocked = delivery.remainingActivationAttempts === 0;
+  const isLocked = getDisplayedStatus(card) === 'activationLocked';
 
   return (
     <>

@@ -45,8 +45,6 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
     );
   }
 
-  const isRefund = transaction.amountMinor > 0;
-
   return (
     <>
       {payment.declineReason && (
@@ -69,9 +67,7 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
       )}
       <Panel>
         <DetailRow
-          label={t(
-            isRefund ? 'cards.payment.refundedTo' : 'cards.payment.paidWith'
-          )}
+          label={t(`cards.payment.${selectCardLabel(transaction)}`)}
           value={formatCardName(t, payment.card)}
         />
         {payment.channel && (
@@ -108,4 +104,13 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
       </Panel>
     </>
   );
+}
+
+function selectCardLabel({ amountMinor, status }: Schema<'Transaction'>) {
+  if (amountMinor > 0) {
+    return 'refundedTo';
+  }
+  return status === 'failed' || status === 'reversed'
+    ? 'triedWith'
+    : 'paidWith';
 }

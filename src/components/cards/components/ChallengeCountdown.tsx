@@ -1,11 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useCountdown } from '../../../hooks/useCountdown';
-import { spacing } from '../../../theme';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
 import { AppText, IconBadge, ProgressRing } from '../../common';
 
@@ -21,6 +21,7 @@ export function ChallengeCountdown({
   onElapsed,
 }: ChallengeCountdownProps) {
   const { t } = useTranslation();
+  const hasRing = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   const remainingSec = useCountdown(expiresAt);
   const totalSec = (Date.parse(expiresAt) - Date.parse(createdAt)) / 1000;
   const hasElapsed = remainingSec === 0;
@@ -34,10 +35,16 @@ export function ChallengeCountdown({
   }, [hasElapsed, onElapsed]);
 
   return (
-    <View style={styles.countdown}>
-      <ProgressRing progress={remainingSec / totalSec} size={112} color={color}>
-        <IconBadge icon={ShieldCheck} color={color} size={88} />
-      </ProgressRing>
+    <View style={[styles.countdown, hasRing && styles.withRing]}>
+      {hasRing && (
+        <ProgressRing
+          progress={remainingSec / totalSec}
+          size={112}
+          color={color}
+        >
+          <IconBadge icon={ShieldCheck} color={color} size={88} />
+        </ProgressRing>
+      )}
       <AppText
         role="timer"
         variant="secondary"
@@ -53,5 +60,6 @@ export function ChallengeCountdown({
 }
 
 const styles = StyleSheet.create({
-  countdown: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg },
+  countdown: { alignItems: 'center', gap: spacing.md },
+  withRing: { paddingTop: spacing.lg },
 });

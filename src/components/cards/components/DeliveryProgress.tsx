@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
-import { AppText, Divider, Icon, IconBadge, Panel } from '../../common';
+import { AppText, Icon, IconBadge, Panel } from '../../common';
 import { formatDeliveryAddress } from '../formatCard';
 
 const BADGE_SIZE = 36;
@@ -70,7 +70,6 @@ export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
           );
         })}
       </View>
-      <Divider />
       <View style={styles.address}>
         <Icon icon={MapPin} color="textMuted" />
         <AppText

@@ -1,9 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
 import { AppText, CodeDots, FieldError, IconBadge, Keypad } from '../../common';
 
 const PIN_LENGTH = 4;
@@ -17,6 +17,7 @@ interface PinEntryProps {
 /** Asks for a new card PIN twice. The digits stay in this component's state. */
 export function PinEntry({ onSubmit, disabled }: PinEntryProps) {
   const { t } = useTranslation();
+  const hasBadge = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   // The first entry, followed by its repetition.
   const [digits, setDigits] = useState('');
   const [errorText, setErrorText] = useState<string>();
@@ -45,7 +46,7 @@ export function PinEntry({ onSubmit, disabled }: PinEntryProps) {
   return (
     <>
       <View style={styles.prompt}>
-        <IconBadge icon={KeyRound} color="accent" size={56} />
+        {hasBadge && <IconBadge icon={KeyRound} color="accent" size={56} />}
         <AppText
           variant="subtitle"
           align="center"

@@ -111,7 +111,7 @@ func (h *history) addPurchase(purchaseTime time.Time, member **devserver.Member,
 	return &event
 }
 
-// addCamilleExceptions adds a trip abroad, a partial refund and a payment on a frozen card.
+// addCamilleExceptions adds a trip abroad, a partial refund, a payment on a frozen card and an open hold.
 func (h *history) addCamilleExceptions() {
 	today := h.end.Truncate(oneDay)
 
@@ -134,6 +134,10 @@ func (h *history) addCamilleExceptions() {
 	})
 
 	h.add(today.Add(-3*oneDay+16*time.Hour), h.payWithFrozenCard)
+
+	h.addPurchase(h.end.Add(-2*time.Hour), &h.camille, devserver.CardPayment{
+		Merchant: "Marché Bastille", MerchantCategoryCode: "5411", CardType: card.TypePhysical, AmountMinor: 23_80,
+	})
 }
 
 func (h *history) payWithFrozenCard(ctx context.Context) error {

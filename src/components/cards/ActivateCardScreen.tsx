@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListCardsQuery } from '../../api/endpoints/cards';
 import { isApiError } from '../../api/errors';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -23,7 +24,6 @@ export function ActivateCardScreen({
 }: ScreenProps<'ActivateCard'>) {
   const { t } = useTranslation();
   const getErrorText = useErrorMessage();
-  const isOffline = useIsOffline();
   const { sendConfirmed } = useConfirmation();
   const { cardId } = route.params;
   const { data, refetch } = useListCardsQuery();
@@ -98,16 +98,7 @@ export function ActivateCardScreen({
   }
 
   if (step === 'pin') {
-    return (
-      <Screen
-        title={t('cards.activation.action')}
-        progress={1}
-        onLeadingPress={() => setStep('digits')}
-      >
-        <OfflineBanner />
-        <PinEntry onSubmit={submitPin} disabled={isOffline} />
-      </Screen>
-    );
+    return <PinStep onSubmit={submitPin} onBack={() => setStep('digits')} />;
   }
 
   const problemTexts = {
@@ -136,6 +127,28 @@ export function ActivateCardScreen({
         onSubmitEditing={submitDigits}
       />
       <CardPreview holderName={data?.holderName} last4={last4.padEnd(4, '_')} />
+    </Screen>
+  );
+}
+
+interface PinStepProps {
+  onSubmit: (pin: string) => Promise<string | undefined>;
+  onBack: () => void;
+}
+
+function PinStep({ onSubmit, onBack }: PinStepProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  useBackHandler(onBack);
+
+  return (
+    <Screen
+      title={t('cards.activation.action')}
+      progress={1}
+      onLeadingPress={onBack}
+    >
+      <OfflineBanner />
+      <PinEntry onSubmit={onSubmit} disabled={isOffline} />
     </Screen>
   );
 }

@@ -16,12 +16,12 @@ type Action string
 
 // The audited actions.
 const (
-	ActionMigrate         Action = "migrate"
 	ActionViewIdentity    Action = "view_identity"
 	ActionApproveIdentity Action = "approve_identity"
 	ActionRejectIdentity  Action = "reject_identity"
 	ActionFreezeAccount   Action = "freeze_account"
 	ActionUnfreezeAccount Action = "unfreeze_account"
+	ActionSettlePayable   Action = "settle_payable"
 	ActionReencrypt       Action = "reencrypt"
 )
 
@@ -46,4 +46,13 @@ func AddRecord(tx *gorm.DB, record Record) error {
 		return fmt.Errorf("add audit record action=%s: %w", record.Action, err)
 	}
 	return nil
+}
+
+// ListRecords returns the records about a user, oldest first.
+func ListRecords(db *gorm.DB, userID uuid.UUID) ([]Record, error) {
+	var records []Record
+	if err := db.Order("id").Find(&records, "user_id = ?", userID).Error; err != nil {
+		return nil, fmt.Errorf("list audit records user_id=%s: %w", userID, err)
+	}
+	return records, nil
 }

@@ -26,8 +26,8 @@ var lostPhoneTemplate = message.Template{
 	},
 	French: message.Text{
 		Subject: "Nous avons sécurisé votre compte Florin",
-		Body: "Vous avez déclaré votre téléphone perdu : nous avons bloqué vos cartes et déconnecté tous vos appareils.\n\n" +
+		Body: "Vous avez déclaré votre téléphone perdu : nous avons gelé vos cartes et déconnecté tous vos appareils.\n\n" +
 			"Demandez à votre opérateur de bloquer la carte SIM et de transférer votre numéro sur une nouvelle. " +
-			"Connectez-vous ensuite à Florin et débloquez vos cartes.",
+			"Connectez-vous ensuite à Florin et dégelez vos cartes.",
 	},
 }

@@ -20,8 +20,9 @@ var (
 	// An unquoted ASCII address whose domain has at least two labels.
 	emailPattern = regexp.MustCompile(
 		`^[a-z0-9!#$%&'*+/=?^_{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_{|}~-]+)*@([a-z0-9]([a-z0-9-]*[a-z0-9])?\.)+[a-z][a-z0-9-]+$`)
+	phoneSeparatorPattern = regexp.MustCompile(`[()./\p{Pd}\p{Zs}]`)
 	// phonenumbers.Parse would turn letters into digits and drop an extension.
-	phonePattern = regexp.MustCompile(`^[+0-9()./\p{Pd}\p{Zs}]+$`)
+	compactPhonePattern = regexp.MustCompile(`^\+?\d+$`)
 )
 
 // NormalizeEmail returns the address in lower case without surrounding spaces, or CodeInvalidEmail.
@@ -36,9 +37,9 @@ func NormalizeEmail(input string) (string, error) {
 // NormalizePhone returns a mobile number in E.164 format, or CodeInvalidPhone.
 // An input without a calling code is read as a national number of country.
 func NormalizePhone(input, country string) (string, error) {
-	input = trimInput(input)
-	number, err := phonenumbers.Parse(input, country)
-	if err != nil || !phonePattern.MatchString(input) || !isMobileNumber(number) {
+	compactInput := phoneSeparatorPattern.ReplaceAllString(trimInput(input), "")
+	number, err := phonenumbers.Parse(compactInput, country)
+	if err != nil || !compactPhonePattern.MatchString(compactInput) || !isMobileNumber(number) {
 		return "", apperror.Invalid(CodeInvalidPhone, "phone is not a valid mobile number").WithField("phone")
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil

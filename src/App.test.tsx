@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -88,7 +89,9 @@ describe('session', () => {
 
     const stored = storage.items.get('sessionData')!;
 
-    expect(Buffer.from(stored, 'base64').toString()).not.toContain('Camille');
+    expect(String.fromCharCode(...base64.decode(stored))).not.toContain(
+      'Camille'
+    );
   });
 
   it('leaves nothing of the user on disk after sign-out', async () => {

@@ -154,6 +154,16 @@ describe('auto-lock', () => {
     expect(queryLockHeading()).toBeNull();
   });
 
+  it('restarts the idle time on a touch', async () => {
+    const environment = await renderApp();
+    await moveClock(environment, 4 * MINUTE_MS);
+    fireEvent(screen.getByText('Balance'), 'startShouldSetResponderCapture');
+
+    await leaveApp(environment, 'inactive', 4 * MINUTE_MS);
+
+    expect(queryLockHeading()).toBeNull();
+  });
+
   it('locks when the clock has moved backwards', async () => {
     const environment = await renderApp();
 

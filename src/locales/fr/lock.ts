@@ -33,7 +33,7 @@ export const lock: typeof english = {
     description: 'Ses 6 chiffres ouvrent Florin et confirment vos paiements.',
     repeatTitle: 'Répétez votre code',
     repeatDescription: 'Saisissez à nouveau les mêmes 6 chiffres.',
-    guessable: 'Ce code est trop facile à deviner. Choisissez-en un autre.',
+    guessable: 'Ce code est trop facile à deviner.',
     mismatch: 'Les codes sont différents. Choisissez à nouveau votre code.',
     saving: 'Enregistrement du code',
     failed: 'Code non enregistré',

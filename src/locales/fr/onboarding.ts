@@ -108,8 +108,7 @@ export const onboarding: typeof english = {
     },
     document: {
       heading: 'Choisissez une pièce',
-      description:
-        'Elle doit être valide et délivrée dans votre pays de résidence.',
+      description: 'Valide et délivrée là où vous vivez.',
       types: {
         passport: 'Passeport',
         id_card: 'Carte d’identité',
@@ -145,8 +144,7 @@ export const onboarding: typeof english = {
     },
     pending: {
       title: 'Vérification en cours',
-      description:
-        'Cela prend en général quelques minutes. Nous vous préviendrons dès la fin.',
+      description: 'Cela prend quelques minutes.\nNous vous préviendrons.',
       inProgress: 'En cours',
       notifyMe: 'Me prévenir',
       notificationsOn: 'Vous recevrez une notification dès la fin.',

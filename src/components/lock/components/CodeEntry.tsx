@@ -94,7 +94,7 @@ export function CodeEntry({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
-  header: { alignItems: 'center', gap: spacing.md },
-  spaciousHeader: { gap: spacing.gutter, paddingTop: spacing.xl },
+  header: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl },
+  spaciousHeader: { gap: spacing.gutter, paddingTop: spacing.xxl },
   texts: { gap: spacing.xs },
 });

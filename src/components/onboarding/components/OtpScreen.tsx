@@ -70,10 +70,11 @@ export function OtpScreen(props: OtpScreenProps) {
   );
   const [code, setCode] = useState('');
   const [isEditing, setIsEditing] = useState(false);
+  const isTyping = code.length > 0 && code.length < OTP_LENGTH;
   const { channel, step, stepCount } = verification;
   const destination =
     channel === 'sms'
-      ? formatPhone(verification.destination)
+      ? formatPhone(verification.destination).replace(/ /g, '\u00a0')
       : verification.destination;
 
   async function submitCode(text: string) {
@@ -141,7 +142,7 @@ export function OtpScreen(props: OtpScreenProps) {
         }
         value={code}
         onChangeText={changeCode}
-        error={error && describeError(error)}
+        error={error && !isTyping ? describeError(error) : undefined}
         autoFocus
       />
       <View>

@@ -20,7 +20,8 @@ export const identityErrors = {
   email_in_use: 'Cette adresse e-mail est déjà liée à un compte Florin',
   phone_in_use: 'Ce numéro est déjà lié à un compte Florin',
   contact_unchanged: 'Votre compte utilise déjà ces coordonnées',
-  enrollment_expired: 'Nous devons vérifier votre identité avec un nouveau code',
+  enrollment_expired:
+    'Nous devons vérifier votre identité avec un nouveau code',
   keys_already_registered:
     'Reconnectez-vous pour choisir un nouveau code de sécurité',
   nonce_reused: 'Nous avons déjà reçu cette demande',

@@ -51,6 +51,24 @@ describe('TransactionDetailScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens offline from a loaded page of Activity', async () => {
+    const { device, server } = await renderApp();
+    const olderTransaction = buildTransaction({
+      id: '01943e5c-0000-7000-8000-0000000000b2',
+      counterparty: 'Chez Paulette',
+    });
+    server.on('get', '/transactions', () => ({ items: [olderTransaction] }));
+    await openRoute('Tabs', { screen: 'Activity' });
+    const row = await screen.findByRole('button', { name: /^Chez Paulette/ });
+    act(() => device.update({ isOnline: false }));
+
+    fireEvent.press(row);
+
+    expect(
+      await screen.findByRole('heading', { name: 'Chez Paulette' })
+    ).toBeOnTheScreen();
+  });
+
   it('says when the transaction does not exist', async () => {
     await renderApp();
 

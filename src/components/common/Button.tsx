@@ -26,7 +26,7 @@ const PALETTES = {
   text: { fill: 'transparent', text: 'accent' },
 } satisfies Record<string, Palette>;
 
-export type ButtonVariant = keyof typeof PALETTES;
+type ButtonVariant = keyof typeof PALETTES;
 
 interface ButtonProps {
   label: string;

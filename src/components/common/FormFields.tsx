@@ -3,13 +3,8 @@ import { useField } from 'react-final-form';
 import type { TextInputProps } from 'react-native';
 
 import { CountryField, type CountryFieldProps } from './CountryField';
-import {
-  OneTimeCodeField,
-  type OneTimeCodeFieldProps,
-} from './OneTimeCodeField';
 import { PasswordField } from './PasswordField';
 import { PhoneField, type PhoneFieldProps } from './PhoneField';
-import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface Binding {
@@ -108,32 +103,6 @@ export function FormPhoneField({
 }: Bound<PhoneFieldProps>) {
   return (
     <PhoneField {...props} {...useTextBinding({ name, validate }, props)} />
-  );
-}
-
-export function FormOneTimeCodeField({
-  name,
-  validate,
-  ...props
-}: Bound<OneTimeCodeFieldProps>) {
-  return (
-    <OneTimeCodeField
-      {...props}
-      {...useTextBinding({ name, validate }, props)}
-    />
-  );
-}
-
-export function FormSelectField({
-  name,
-  validate,
-  ...props
-}: Bound<SelectFieldProps<string>>) {
-  return (
-    <SelectField
-      {...props}
-      {...useChoiceBinding({ name, validate }, props.error)}
-    />
   );
 }
 

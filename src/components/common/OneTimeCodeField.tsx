@@ -5,7 +5,7 @@ import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { FieldFrame, type FieldProps, getFieldBoxStyle } from './FieldFrame';
 
-export interface OneTimeCodeFieldProps extends FieldProps, TextInputProps {
+interface OneTimeCodeFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
   value: string;
   onChangeText: (code: string) => void;

@@ -16,7 +16,7 @@ import { Icon, type IconComponent } from './Icon';
 import { LogoPetals } from './Logo';
 
 /** ISO/IEC 7810 ID-1. */
-export const CARD_ASPECT_RATIO = 1.586;
+const CARD_ASPECT_RATIO = 1.586;
 const ARTWORK_WIDTH = 350;
 const ARTWORK_HEIGHT = ARTWORK_WIDTH / CARD_ASPECT_RATIO;
 

@@ -1,27 +1,24 @@
-export type { Action } from './action';
 export { ActionButton } from './ActionButton';
 export { AmountEntry } from './AmountEntry';
 export { AmountText } from './AmountText';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
-export { Button, type ButtonVariant } from './Button';
+export { Button } from './Button';
 export { CATEGORIES, CATEGORY_STYLES } from './categories';
 export { Chip } from './Chip';
 export { CodeDots } from './CodeDots';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CopyRow } from './CopyRow';
-export { CountryField, CountrySheet } from './CountryField';
+export { CountryField } from './CountryField';
 export { DetailRow } from './DetailRow';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';
 export {
   FormCountryField,
-  FormOneTimeCodeField,
   FormPasswordField,
   FormPhoneField,
-  FormSelectField,
   FormTextField,
 } from './FormFields';
 export { Glow } from './Glow';
@@ -35,13 +32,11 @@ export { Logo } from './Logo';
 export { OfflineBanner } from './OfflineBanner';
 export { OneTimeCodeField } from './OneTimeCodeField';
 export { OptionRow } from './OptionRow';
-export { type Option, OptionSheet } from './OptionSheet';
+export { OptionSheet } from './OptionSheet';
 export { OverlayProvider } from './OverlayProvider';
 export { PageDots } from './PageDots';
 export { Divider, Panel } from './Panel';
-export { PasswordField } from './PasswordField';
 export {
-  CARD_ASPECT_RATIO,
   PaymentCard,
   PaymentCardText,
   type PaymentCardVariant,
@@ -61,8 +56,7 @@ export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { Spacer } from './Spacer';
 export { SwitchRow } from './SwitchRow';
-export { TextField, type TextFieldProps } from './TextField';
-export type { Tone } from './tones';
+export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export {
   getAmountDisplay,

@@ -1,10 +1,10 @@
 import { activityApi } from '../../../api/endpoints/activity';
 import { useGetTransactionQuery } from '../../../api/endpoints/transaction';
-import type { RootState } from '../../../store/createAppStore';
+import type { AppState } from '../../../store/createAppStore';
 import { useAppSelector } from '../../../store/hooks';
 
 /** Looks for a transaction on the cached Home and on the loaded pages of Activity. */
-function selectListedTransaction(state: RootState, transactionId: string) {
+function selectListedTransaction(state: AppState, transactionId: string) {
   const activityPages = activityApi.util
     .selectCachedArgsForQuery(state, 'listTransactions')
     .flatMap(

@@ -32,7 +32,7 @@ export function createFakePhotos(
     },
     async appendToForm(form, fieldName, photo) {
       const response = await fetch(photo.uri);
-      form.append(fieldName, await response.blob(), fieldName);
+      form.append(fieldName, await response.blob());
     },
     async deletePhoto(photo) {
       device.records.deletedPhotos.push(photo);

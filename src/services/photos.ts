@@ -18,6 +18,11 @@ export interface CameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A `FormData`. The value that stands for a file depends on the runtime. */
+export interface MultipartForm {
+  append(fieldName: string, value: unknown): void;
+}
+
 export interface Photos {
   /** The viewfinder. Mount it only while the camera permission is granted. */
   CameraView: ComponentType<CameraViewProps>;
@@ -25,7 +30,11 @@ export interface Photos {
   requestCameraPermission(): Promise<Exclude<PermissionStatus, 'undetermined'>>;
   /** Resolves to null when the user cancels. Needs no permission. */
   pickFromLibrary(): Promise<Photo | null>;
-  appendToForm(form: FormData, fieldName: string, photo: Photo): Promise<void>;
+  appendToForm(
+    form: MultipartForm,
+    fieldName: string,
+    photo: Photo
+  ): Promise<void>;
   /** Deletes the temporary file of a captured or picked photo. */
   deletePhoto(photo: Photo): Promise<void>;
 }

@@ -30,6 +30,7 @@ test('a member sets a budget, watches a card payment use it, and opens the alert
   await expect(app.getButton(/^Marché Bastille/)).toHaveCount(2);
 
   await app.restart();
+  await expect(app.getButton('0', true)).toBeVisible();
   // Setting the clock runs the periodic tasks.
   await app.advanceClock(1000);
   const [alert] = await devServer.get<Push[]>(

@@ -95,6 +95,28 @@ func TestListTransactions_SearchNeedsEveryWordInCounterpartyOrNote(t *testing.T)
 	assert.Equal(t, []string{"Léa"}, searchHistory(env, member, " tickets  lea"))
 }
 
+func TestListTransactions_SearchMatchesTwoLettersAtTheStartOfAWord(t *testing.T) {
+	env, member := newHistoryMember(t)
+	for _, counterparty := range []string{"Léa", "Chez Léon", "Paulette"} {
+		env.PostTransaction(member, ledger.Transaction{AmountMinor: -100, Counterparty: counterparty})
+	}
+
+	assert.Equal(t, []string{"Chez Léon", "Léa"}, searchHistory(env, member, "le"))
+}
+
+func TestListTransactions_SearchContinuesOnTheNextPage(t *testing.T) {
+	env, member := newHistoryMember(t)
+	for _, counterparty := range []string{"Metro A", "Bakery", "Metro B"} {
+		env.PostTransaction(member, ledger.Transaction{AmountMinor: -100, Counterparty: counterparty})
+	}
+
+	firstPage := getHistoryPage(env, member, "query=metro&limit=1")
+	lastPage := getHistoryPage(env, member, "query=metro&limit=1&cursor="+*firstPage.NextCursor)
+
+	assert.Equal(t, []string{"Metro B"}, getCounterparties(firstPage))
+	assert.Equal(t, []string{"Metro A"}, getCounterparties(lastPage))
+}
+
 func TestListTransactions_SearchTreatsWildcardsAsLiteral(t *testing.T) {
 	env, member := newHistoryMember(t)
 	counterpartiesByQuery := map[string]string{"%": "100% Juice", "_": "my_shop", `\`: `A\B`, "?": "Why?"}

@@ -10,7 +10,7 @@ export const activity = {
   },
   empty: {
     title: 'No activity yet',
-    message: 'Your payments and transfers will appear here.',
+    message: 'Payments and transfers appear here.',
     action: 'Top up',
   },
   noMatch: {

@@ -8,7 +8,7 @@ export const notifications = {
   saveFailed: "We couldn't save that change",
   cardPayments: {
     title: 'Card payments',
-    description: 'Purchases, withdrawals and declines',
+    description: 'Purchases, cash and declines',
   },
   moneyReceived: {
     title: 'Money received',

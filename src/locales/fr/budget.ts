@@ -9,9 +9,9 @@ export const budget: typeof english = {
   spentBy: 'Dépensé au {{date}}',
   firstMonth: 'Votre premier mois avec Florin',
   sameDay: {
-    more: '{{amount}} de plus qu’en {{month}} à la même date',
-    less: '{{amount}} de moins qu’en {{month}} à la même date',
-    same: 'Autant qu’en {{month}} à la même date',
+    more: '{{amount}} de plus qu’à ce stade en {{month}}',
+    less: '{{amount}} de moins qu’à ce stade en {{month}}',
+    same: 'Autant qu’à ce stade en {{month}}',
   },
   wholeMonth: {
     more: '{{amount}} de plus qu’en {{month}}',
@@ -20,7 +20,7 @@ export const budget: typeof english = {
   },
   chartLabel:
     'Graphique des dépenses jour après jour, jusqu’à {{amount}}. {{comparison}}.',
-  setBudget: 'Définir un budget mensuel',
+  setBudget: 'Définir un budget',
   setBudgetHint: 'Sachez combien dépenser par jour',
   editBudget: 'Modifier le budget',
   monthlyBudget: 'Budget mensuel de {{amount}}',

@@ -1,6 +1,6 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -21,10 +21,20 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
   const format = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { direction, category, month } = filter;
+  const scrollerRef = useRef<ScrollView>(null);
+
+  // The category chip is last, and its name can push it past a narrow screen's edge.
+  function revealCategoryChip() {
+    if (category) {
+      scrollerRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <>
       <ScrollView
+        ref={scrollerRef}
+        onContentSizeChange={revealCategoryChip}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

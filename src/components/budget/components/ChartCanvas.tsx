@@ -19,6 +19,9 @@ interface ChartCanvasProps {
   markedDay: number;
 }
 
+/** Fractions of the height above the baseline. */
+const GRID_LINE_POSITIONS = [0.25, 0.5, 0.75];
+
 const LINE_STYLE = {
   style: 'stroke',
   strokeCap: 'round',
@@ -47,6 +50,14 @@ export function ChartCanvas({
 
   return (
     <Canvas style={{ width, height }}>
+      {GRID_LINE_POSITIONS.map((position) => (
+        <Line
+          key={position}
+          {...getRuleEnds(position * zeroY)}
+          color={colors.surfaceRaised}
+          strokeWidth={1}
+        />
+      ))}
       <Line {...getRuleEnds(zeroY)} color={colors.border} strokeWidth={1} />
       {progress && (
         <Line

@@ -7,17 +7,15 @@ import (
 	"net/http/httptest"
 	"os"
 	"path/filepath"
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"florin/server/dev/apiclient"
 	"florin/server/dev/deployment"
-	"florin/server/dev/devserver"
-	"florin/server/dev/simulator"
 	"florin/server/dev/smtpinbox"
 	"florin/server/dev/testenv"
-	"florin/server/internal/clock"
 )
 
 // binaries are built once, outside the checkout.
@@ -48,18 +46,15 @@ type testDeployment struct {
 func startDeployment(t *testing.T, built binaries) *testDeployment {
 	t.Helper()
 	d := &testDeployment{binaries: built, t: t, smtp: smtpinbox.Start(t)}
-	partnerServer := httptest.NewUnstartedServer(nil)
+	partner := deployment.NewPartner()
+	t.Cleanup(partner.Stop)
 	var err error
-	d.environment, err = deployment.NewEnvironment(testenv.NewStorage(t), "http://"+partnerServer.Listener.Addr().String(), d.smtp.Port)
+	d.environment, err = deployment.NewEnvironment(testenv.NewStorage(t), partner.URL)
 	require.NoError(t, err)
+	d.environment["SMTP_PORT"] = strconv.Itoa(d.smtp.Port)
 	httpClient := configureTLS(t, d.environment)
 	d.client = &apiclient.Client{BaseURL: d.environment.GetAPIURL(), HTTPClient: httpClient}
-
-	partnerServer.Config.Handler = simulator.New(simulator.Config{
-		APIKey: devserver.PartnerAPIKey, WebhookSecret: devserver.WebhookSecret, WebhookBaseURL: d.client.BaseURL, HTTPClient: httpClient, Clock: clock.System{},
-	})
-	partnerServer.Start()
-	t.Cleanup(partnerServer.Close)
+	partner.Start(d.client)
 
 	d.server, err = deployment.StartServer(built.serverPath, d.environment, httpClient)
 	require.NoError(t, err)

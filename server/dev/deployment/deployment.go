@@ -30,10 +30,13 @@ const (
 type Environment map[string]string
 
 // NewEnvironment returns a complete configuration with the development server's keys, so that its
-// members can use the production server. Each call picks free ports.
-func NewEnvironment(storage config.Storage, simulatorURL string, smtpPort int) (Environment, error) {
+// members can use the production server. Each call picks free ports. A caller that sends
+// e-mail sets SMTP_PORT.
+func NewEnvironment(storage config.Storage, simulatorURL string) (Environment, error) {
 	httpAddress, httpErr := FindFreeAddress()
 	metricsAddress, metricsErr := FindFreeAddress()
+	smtpAddress, smtpErr := FindFreeAddress()
+	_, smtpPort, _ := strings.Cut(smtpAddress, ":")
 	return Environment{
 		"HTTP_ADDRESS":             httpAddress,
 		"METRICS_ADDRESS":          metricsAddress,
@@ -49,14 +52,14 @@ func NewEnvironment(storage config.Storage, simulatorURL string, smtpPort int) (
 		"PARTNER_WEBHOOK_SECRET":   devserver.WebhookSecret,
 		"FX_RATES_URL":             simulatorURL + simulator.RateFeedPath,
 		"SMTP_HOST":                "127.0.0.1",
-		"SMTP_PORT":                strconv.Itoa(smtpPort),
+		"SMTP_PORT":                smtpPort,
 		"SMTP_TLS":                 "none",
 		"MAIL_FROM":                "no-reply@florin.example",
 		"SMS_ADDRESS_TEMPLATE":     "{number}@sms.example",
 		"OPERATOR_LEGAL_NAME":      "Florin (development)",
 		"OPERATOR_SUPPORT_EMAIL":   "support@florin.example",
 		"OPERATOR_TERMS_URL":       "https://florin.example/terms",
-	}, errors.Join(httpErr, metricsErr)
+	}, errors.Join(httpErr, metricsErr, smtpErr)
 }
 
 // GetAPIURL returns the address of the API that the environment configures.

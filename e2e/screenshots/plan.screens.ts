@@ -59,7 +59,7 @@ test('store problems', async ({ app, page, t, capture }) => {
   await capture('not-delivered');
 
   await app.updateDevice({ billingOutcome: 'unavailable' });
-  await app.pressButton(t('plan.restore'));
+  await app.pressButton(t('common.retry'));
   await expect(app.getText(t('plan.problems.unavailable'))).toBeVisible();
   await capture('billing-unavailable');
 });

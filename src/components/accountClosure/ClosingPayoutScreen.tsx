@@ -34,6 +34,7 @@ export function ClosingPayoutScreen({
                 message={t('accountClosure.payout.confirmMessage', {
                   amount,
                   name: beneficiary.name,
+                  account: beneficiary.formattedAccount,
                 })}
                 confirmLabel={t('accountClosure.payout.confirm')}
                 request={{

@@ -98,6 +98,22 @@ describe('subscribing', () => {
     ).toBeDisabled();
   });
 
+  it('hides Subscribe while a paid receipt is undelivered', async () => {
+    const { server } = await openPlan();
+    server.on('post', '/plan/receipts', () => {
+      throw new TestServerTimeout();
+    });
+
+    await pressButton('Subscribe yearly');
+
+    expect(
+      await screen.findByText(/hasn't reached Florin yet/)
+    ).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: 'Subscribe yearly' })
+    ).toBeNull();
+  });
+
   it('retries a timed-out upload with the same receipt', async () => {
     const { server } = await openPlan();
     server.on('post', '/plan/receipts', () => {

@@ -13,7 +13,6 @@ import {
   Panel,
   Screen,
   Skeleton,
-  SkeletonRows,
 } from '../common';
 import { AllowanceUsage } from './components/AllowanceUsage';
 import { CurrentPremium } from './components/CurrentPremium';
@@ -41,7 +40,8 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
         ) : (
           <>
             <Skeleton height={184} radius={radii.panel} />
-            <SkeletonRows count={4} />
+            <Skeleton height={228} radius={radii.panel} />
+            <Skeleton height={56} radius={radii.panel} />
           </>
         )}
       </Screen>

@@ -6,7 +6,7 @@ export const accountClosure = {
     owedAction: 'Top up',
     subscription:
       "Closing doesn't stop your Premium subscription in the store.",
-    subscriptionAction: 'Cancel it first',
+    subscriptionAction: 'Manage subscription',
     payableTitle: 'We owe you {{amount}}',
     payable:
       'It arrived after your account closed. Tell us where to send it. We erase nothing until you have it.',
@@ -31,7 +31,11 @@ export const accountClosure = {
     description:
       'Deletion needs a zero balance and closes your account. We keep only the records that the law requires.',
     prospectDescription:
-      "You don't have an account yet, so we delete everything: your contact details and any identity documents.",
+      "You don't have an account yet, so we delete everything.",
+    contacts: 'Your sign-up',
+    contactsHint: 'E-mail address, phone number and password',
+    documents: 'Your identity check',
+    documentsHint: 'Any details and photos that you sent us',
     closes: 'Your account closes now',
     closesHint: 'Your cards and account number stop working',
     erased: 'What we erase',
@@ -84,7 +88,7 @@ export const accountClosure = {
     description: 'Choose a bank account in your name, or add one.',
     confirmTitle: 'Pay out and close?',
     confirmMessage:
-      "We send your remaining {{amount}} to {{name}} and close your account. This can't be undone.",
+      "We send your remaining {{amount}} to {{name}} ({{account}}) and close your account. This can't be undone.",
     confirm: 'Pay out and close',
   },
   progress: {
@@ -96,11 +100,11 @@ export const accountClosure = {
     beneficiaryNeeded:
       '{{amount}} is left in your account. Tell us where to send it.',
     cards: 'Cards cancelled',
-    pending: 'Pending payments settled',
+    pending: 'Pending payments',
     pendingHint: 'Card payments can take up to 7 days',
-    payout: 'Remainder paid out',
+    payout: 'Payout of the remainder',
     payoutHint: '{{amount}} on its way to {{name}}',
-    closed: 'Account closed',
+    closed: 'Closing',
     states: { done: 'done', current: 'in progress', upcoming: 'to do' },
   },
   closed: {

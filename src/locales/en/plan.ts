@@ -53,6 +53,7 @@ export const plan = {
     title: 'Cancel your subscription?',
     message: "You keep Premium until {{date}} and won't be charged again.",
     confirm: 'Stop renewing',
+    dismiss: 'Not now',
   },
   done: {
     subscribe: 'Welcome to Premium',

@@ -8,7 +8,7 @@ export const accountClosure: typeof english = {
     owedAction: 'Recharger',
     subscription:
       'La clôture n’arrête pas votre abonnement Premium dans la boutique.',
-    subscriptionAction: 'Le résilier d’abord',
+    subscriptionAction: 'Gérer l’abonnement',
     payableTitle: 'Nous vous devons {{amount}}',
     payable:
       'Cette somme est arrivée après la clôture. Dites-nous où l’envoyer. Nous n’effaçons rien avant que vous l’ayez reçue.',
@@ -34,7 +34,11 @@ export const accountClosure: typeof english = {
     description:
       'La suppression exige un solde nul et clôture votre compte. Nous ne gardons que ce que la loi impose.',
     prospectDescription:
-      'Vous n’avez pas encore de compte, donc nous supprimons tout\u00a0: vos coordonnées et vos éventuelles pièces d’identité.',
+      'Vous n’avez pas encore de compte, donc nous supprimons tout.',
+    contacts: 'Votre inscription',
+    contactsHint: 'E-mail, téléphone et mot de passe',
+    documents: 'Votre vérification d’identité',
+    documentsHint: 'Les informations et photos envoyées',
     closes: 'Votre compte est clôturé aussitôt',
     closesHint: 'Vos cartes et votre numéro de compte ne fonctionnent plus',
     erased: 'Ce que nous effaçons',
@@ -62,7 +66,7 @@ export const accountClosure: typeof english = {
       'Toutes les données vous concernant sont en cours de suppression.',
     requestedOn: 'Demande',
     erasedOn: 'Effacement',
-    keptUntil: 'Fin de l’archivage légal',
+    keptUntil: 'Fin d’archivage',
   },
   close: {
     title: 'Clôturer le compte',
@@ -72,10 +76,10 @@ export const accountClosure: typeof english = {
     cardsHint: 'Transférez vos abonnements sur une autre carte',
     incoming: 'Les virements reçus sont renvoyés',
     incomingHint: 'Donnez vos nouvelles coordonnées à votre employeur',
-    remainder: 'Nous vous virons {{amount}}',
+    remainder: 'Nous vous reversons {{amount}}',
     remainderHint:
       'Sur votre compte bancaire, sans frais, dès que plus rien n’est en cours',
-    empty: 'Rien à vous virer',
+    empty: 'Rien à vous reverser',
     emptyHint: 'Votre solde est de {{amount}}',
     chooseBank: 'Choisir un compte bancaire',
     action: 'Clôturer mon compte',
@@ -89,7 +93,7 @@ export const accountClosure: typeof english = {
     description: 'Choisissez un compte bancaire à votre nom, ou ajoutez-en un.',
     confirmTitle: 'Virer et clôturer\u00a0?',
     confirmMessage:
-      'Nous envoyons votre solde de {{amount}} à {{name}} et clôturons votre compte. C’est définitif.',
+      'Nous envoyons votre solde de {{amount}} à {{name}} ({{account}}) et clôturons votre compte. C’est définitif.',
     confirm: 'Virer et clôturer',
   },
   progress: {
@@ -102,11 +106,11 @@ export const accountClosure: typeof english = {
     beneficiaryNeeded:
       'Il reste {{amount}} sur votre compte. Dites-nous où envoyer cette somme.',
     cards: 'Cartes résiliées',
-    pending: 'Paiements en cours réglés',
+    pending: 'Paiements en cours',
     pendingHint: 'Un paiement par carte peut prendre 7 jours',
-    payout: 'Solde viré',
+    payout: 'Virement du solde',
     payoutHint: '{{amount}} en route vers {{name}}',
-    closed: 'Compte clôturé',
+    closed: 'Clôture',
     states: { done: 'terminé', current: 'en cours', upcoming: 'à venir' },
   },
   closed: {

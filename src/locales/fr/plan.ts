@@ -10,8 +10,8 @@ export const plan: typeof english = {
     periods: { month: 'Mensuel', year: 'Annuel' },
     periodWithPrice: '{{period}} · {{price}}',
     terms: {
-      month: 'Renouvelé chaque mois. Résiliable à tout moment.',
-      year: 'Renouvelé chaque année. Résiliable à tout moment.',
+      month: 'Renouvelé chaque mois, résiliable.',
+      year: 'Renouvelé chaque année, résiliable.',
     },
     subscribe: { month: 'S’abonner au mois', year: 'S’abonner à l’année' },
     keepsReferralTime:
@@ -38,10 +38,10 @@ export const plan: typeof english = {
     endsOn: 'Premium jusqu’au {{date}}',
     bonusTitle: 'Bonus de parrainage\u00a0: {{duration}}',
     bonusHint: 'Débute à la fin de votre abonnement',
-    months_one: '{{count}} mois',
-    months_other: '{{count}} mois',
-    days_one: '{{count}} jour',
-    days_other: '{{count}} jours',
+    months_one: '{{count}}\u00a0mois',
+    months_other: '{{count}}\u00a0mois',
+    days_one: '{{count}}\u00a0jour',
+    days_other: '{{count}}\u00a0jours',
   },
   usage: {
     title: 'Utilisé ce mois-ci',
@@ -55,6 +55,7 @@ export const plan: typeof english = {
     title: 'Résilier votre abonnement\u00a0?',
     message: 'Vous gardez Premium jusqu’au {{date}}, sans nouveau paiement.',
     confirm: 'Ne plus renouveler',
+    dismiss: 'Pas maintenant',
   },
   done: {
     subscribe: 'Bienvenue dans Premium',

@@ -103,7 +103,6 @@ export function ClosingProgress({ closure }: ClosingProgressProps) {
           needsAction ? undefined : t('accountClosure.progress.description')
         }
       />
-      <ClosureNotices closure={closure} />
       {needsBeneficiary && (
         <Banner
           tone="warning"
@@ -118,6 +117,7 @@ export function ClosingProgress({ closure }: ClosingProgressProps) {
           )}
         />
       )}
+      <ClosureNotices closure={closure} />
       <Panel>
         <View role="list">
           <StageRow title={t('accountClosure.progress.cards')} state="done" />

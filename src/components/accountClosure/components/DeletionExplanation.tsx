@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import DoorClosed from 'lucide-react-native/icons/door-closed';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { Banner, Button, Hero, ListRow, Panel, Screen } from '../../common';
+import { Banner, Button, Hero, Screen } from '../../common';
 import { ClosureNotices } from './ClosureNotices';
+import { DeletionScope } from './DeletionScope';
 import { FinalConfirmationSheet } from './FinalConfirmationSheet';
 
 interface DeletionExplanationProps {
@@ -88,37 +86,13 @@ export function DeletionExplanation({ closure }: DeletionExplanationProps) {
             : 'accountClosure.deletion.description'
         )}
       />
+      <DeletionScope closure={closure} />
       {!isProspect && (
-        <>
-          <Panel>
-            {closure.step === 'not_started' && (
-              <ListRow
-                icon={DoorClosed}
-                color="warning"
-                title={t('accountClosure.deletion.closes')}
-                subtitle={t('accountClosure.deletion.closesHint')}
-              />
-            )}
-            <ListRow
-              icon={Eraser}
-              color="teal"
-              title={t('accountClosure.deletion.erased')}
-              subtitle={t('accountClosure.deletion.erasedHint')}
-            />
-            <ListRow
-              icon={Scale}
-              title={t('accountClosure.deletion.kept')}
-              subtitle={t('accountClosure.deletion.keptHint', {
-                date: format.date(closure.retainedUntil),
-              })}
-            />
-          </Panel>
-          <Button
-            variant="text"
-            label={t('accountClosure.deletion.exportFirst')}
-            onPress={() => navigation.navigate('ExportData')}
-          />
-        </>
+        <Button
+          variant="text"
+          label={t('accountClosure.deletion.exportFirst')}
+          onPress={() => navigation.navigate('ExportData')}
+        />
       )}
       <FinalConfirmationSheet
         visible={isConfirming}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { ColorName } from '../../../theme';
 import { Avatar, IconBadge, ListRow, Pill } from '../../common';
 
@@ -20,16 +21,16 @@ const STATUS_COLORS: Record<Schema<'Referral'>['status'], ColorName> = {
 export function ReferralRow({ referral }: ReferralRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const { inviteeName, status, monthsEarned, createdAt, rewardedAt } = referral;
+  const avatar = inviteeName ? (
+    <Avatar name={inviteeName} />
+  ) : (
+    <IconBadge icon={UserRound} color="textMuted" />
+  );
   return (
     <ListRow
-      leading={
-        inviteeName ? (
-          <Avatar name={inviteeName} />
-        ) : (
-          <IconBadge icon={UserRound} color="textMuted" />
-        )
-      }
+      leading={isNarrow ? undefined : avatar}
       title={inviteeName ?? t('invite.unnamedFriend')}
       subtitle={t(rewardedAt ? 'invite.joinedOn' : 'invite.signedUpOn', {
         date: format.shortDate(rewardedAt ?? createdAt),

@@ -43,6 +43,19 @@ export function PlanActions({
     void billing.cancel();
   }
 
+  // The store has already charged, so Subscribe must not be offered again.
+  if (problem?.retry) {
+    return (
+      <>
+        <Banner tone="warning" message={problem.message} />
+        <Button
+          label={t('common.retry')}
+          disabled={isOffline}
+          onPress={problem.retry}
+        />
+      </>
+    );
+  }
   if (
     !willRenew &&
     (accountStatus === 'closing' || accountStatus === 'closed')
@@ -52,18 +65,7 @@ export function PlanActions({
 
   return (
     <>
-      {problem && (
-        <Banner
-          tone="danger"
-          message={problem.message}
-          action={
-            problem.retry && {
-              label: t('common.retry'),
-              onPress: problem.retry,
-            }
-          }
-        />
-      )}
+      {problem && <Banner tone="danger" message={problem.message} />}
       {!willRenew && !problem && (
         <AppText variant="secondary" color="textMuted" align="center">
           {t(`plan.offer.terms.${period}`)}
@@ -103,6 +105,7 @@ export function PlanActions({
             date: format.date(currentPeriodEnd),
           })}
           confirmLabel={t('plan.cancel.confirm')}
+          cancelLabel={t('plan.cancel.dismiss')}
           onConfirm={cancelSubscription}
           onClose={() => setIsConfirmingCancel(false)}
         />

@@ -42,7 +42,7 @@ export function ExportDataScreen() {
   }
 
   function exportData() {
-    void runAction(
+    runAction(
       {
         request: { path: '/data-export', timeoutMs: EXPORT_TIMEOUT_MS },
         reason: t('accountClosure.export.action'),

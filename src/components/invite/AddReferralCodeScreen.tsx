@@ -68,7 +68,7 @@ export function AddReferralCodeScreen({
               label={t('invite.addCode.submit')}
               busy={submitting}
               disabled={isOffline}
-              onPress={() => void handleSubmit()}
+              onPress={() => handleSubmit()}
             />
           }
         >
@@ -82,7 +82,7 @@ export function AddReferralCodeScreen({
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="done"
-            onSubmitEditing={() => void handleSubmit()}
+            onSubmitEditing={() => handleSubmit()}
           />
         </Screen>
       )}

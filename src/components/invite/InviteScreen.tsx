@@ -66,7 +66,7 @@ export function InviteScreen() {
         <Button
           icon={Share}
           label={t('invite.share')}
-          onPress={() => void shareCode()}
+          onPress={() => shareCode()}
         />
       }
     >

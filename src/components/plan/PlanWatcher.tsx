@@ -18,9 +18,9 @@ export function PlanWatcher() {
       return;
     }
     let isMounted = true;
-    void billing.getPlan().then((result) => {
+    billing.getPlan().then((result) => {
       if (isMounted && result.status === 'succeeded') {
-        void submitReceipt({ receipt: result.purchase.receipt });
+        submitReceipt({ receipt: result.purchase.receipt });
       }
     });
     return () => {

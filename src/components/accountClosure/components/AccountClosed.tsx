@@ -34,7 +34,7 @@ export function AccountClosed({ closure }: AccountClosedProps) {
         <Button
           variant="secondary"
           label={t('accountClosure.signOut')}
-          onPress={() => void signOut()}
+          onPress={() => signOut()}
         />
       }
     >

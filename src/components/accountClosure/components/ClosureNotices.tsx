@@ -27,7 +27,7 @@ export function ClosureNotices({ closure }: ClosureNoticesProps) {
   });
   const supportAction = serviceInfo && {
     label: t('accountClosure.contactSupport'),
-    onPress: () => void links.openUrl(`mailto:${serviceInfo.supportEmail}`),
+    onPress: () => links.openUrl(`mailto:${serviceInfo.supportEmail}`),
   };
   const topUpAction = {
     label: t('accountClosure.notices.owedAction'),

@@ -23,10 +23,7 @@ export function DeletionRequested({
   return (
     <Screen
       footer={
-        <Button
-          label={t('accountClosure.signOut')}
-          onPress={() => void signOut()}
-        />
+        <Button label={t('accountClosure.signOut')} onPress={() => signOut()} />
       }
     >
       <ClosureNotices closure={closure} />

@@ -24,7 +24,7 @@ export function FinalConfirmationSheet({
     useConfirmedAction();
 
   function sendRequest() {
-    void runAction(
+    runAction(
       {
         request,
         reason: sheetProps.confirmLabel,

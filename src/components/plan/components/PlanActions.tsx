@@ -40,7 +40,7 @@ export function PlanActions({
 
   function cancelSubscription() {
     setIsConfirmingCancel(false);
-    void billing.cancel();
+    billing.cancel();
   }
 
   // The store has already charged, so Subscribe must not be offered again.
@@ -86,14 +86,14 @@ export function PlanActions({
               ? t('plan.resume')
               : t(`plan.offer.subscribe.${period}`)
           }
-          onPress={() => void billing.subscribe(period)}
+          onPress={() => billing.subscribe(period)}
           {...getButtonState('subscribe')}
         />
       )}
       <Button
         variant="text"
         label={t('plan.restore')}
-        onPress={() => void billing.restore()}
+        onPress={() => billing.restore()}
         {...getButtonState('restore')}
       />
       {currentPeriodEnd && (

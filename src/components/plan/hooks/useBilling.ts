@@ -34,7 +34,7 @@ export function useBilling() {
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   useEffect(() => {
-    void billing
+    billing
       .getPlan()
       .then(({ status }) => setIsUnavailable(status === 'unavailable'));
   }, [billing]);
@@ -55,7 +55,7 @@ export function useBilling() {
       } else if (isOutcomeUnknown(error)) {
         reportProblem({
           message: t('plan.problems.notDelivered'),
-          retry: () => void runAction(action, () => billing.getPlan()),
+          retry: () => runAction(action, () => billing.getPlan()),
         });
       } else {
         reportProblem({ message: describeError(error) });

@@ -1,4 +1,4 @@
-import { mergeTests } from '@playwright/test';
+import { mergeTests, type Route } from '@playwright/test';
 
 import {
   ANNA_WEBER_IBAN,
@@ -184,9 +184,12 @@ test('saved bank recipients', async ({
     await createBeneficiary(devServer, sender, request);
   }
   await app.openAs(sender);
-  await page.route('**/beneficiaries', (route) => route.abort());
+  const stalledRoutes: Route[] = [];
+  await page.route('**/beneficiaries', (route) => stalledRoutes.push(route));
   await send.openHub();
   await send.chooseType('bank');
+  await capture('bank-loading');
+  await Promise.all(stalledRoutes.map((route) => route.abort()));
   await expect(app.getButton(t('common.retry'))).toBeVisible();
   await capture('bank-error');
   await page.unroute('**/beneficiaries');

@@ -2,6 +2,7 @@ package fx
 
 import (
 	"encoding/xml"
+	"errors"
 	"fmt"
 	"io"
 	"regexp"
@@ -37,7 +38,11 @@ type feedDay struct {
 // ParseFeed returns the rates of the newest day in the feed that is not after today.
 func ParseFeed(feed io.Reader, today time.Time) ([]Rate, error) {
 	var document feedDocument
-	if err := xml.NewDecoder(feed).Decode(&document); err != nil {
+	err := xml.NewDecoder(feed).Decode(&document)
+	if errors.Is(err, io.EOF) {
+		return nil, errors.New("rate feed is empty or is not XML")
+	}
+	if err != nil {
 		return nil, fmt.Errorf("decode rate feed: %w", err)
 	}
 

@@ -51,7 +51,8 @@ func TestParseFeed_TakesNewestDayThatIsNotInTheFuture(t *testing.T) {
 
 func TestParseFeed_NamesTheCauseOfRefusal(t *testing.T) {
 	for feed, expectedMessage := range map[string]string{
-		"<html><body>Maintenance</body></html>":         "expected element type <Envelope>",
+		"":                                      "empty or is not XML",
+		"<html><body>Maintenance</body></html>": "expected element type <Envelope>",
 		buildFeed(buildDay("2027-01-12", "1.08"))[:270]: "unexpected EOF",
 		buildFeed(""): "no rates dated 2027-01-12 or earlier",
 		buildFeed(buildDay("12/01/2027", "1.08")):                                                                  `time="12/01/2027"`,

@@ -18,6 +18,7 @@ import {
   Skeleton,
 } from '../common';
 import { BeneficiaryList } from './components/BeneficiaryList';
+import { CountryShortcuts } from './components/CountryShortcuts';
 import { useCurrencyOptions } from './hooks/useCurrencyOptions';
 
 export function WorldDestinationScreen({
@@ -35,6 +36,11 @@ export function WorldDestinationScreen({
   } = useGetDestinationQuery(country ?? skipToken);
   const currencyOptions = useCurrencyOptions(destination);
   const receiveCurrency = chosenCurrency ?? destination?.defaultCurrency;
+
+  const selectCountry = (selectedCountry: string) => {
+    setCountry(selectedCountry);
+    setChosenCurrency(undefined);
+  };
 
   return (
     <Screen
@@ -61,11 +67,9 @@ export function WorldDestinationScreen({
       <CountryField
         label={t('transfers.fields.country')}
         value={country}
-        onChange={(selectedCountry) => {
-          setCountry(selectedCountry);
-          setChosenCurrency(undefined);
-        }}
+        onChange={selectCountry}
       />
+      {!country && <CountryShortcuts onSelect={selectCountry} />}
       {destination && (
         <SelectField
           label={t('transfers.fields.currency')}

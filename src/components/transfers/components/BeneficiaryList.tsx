@@ -34,6 +34,14 @@ interface BeneficiaryListProps {
 
 const SEARCH_THRESHOLD = 8;
 
+/** A whole IBAN does not fit on one line of the list. Review shows all of it. */
+function formatShortAccount({
+  iban,
+  formattedAccount,
+}: Schema<'Beneficiary'>): string {
+  return iban ? `${iban.slice(0, 4)} •••• ${iban.slice(-4)}` : formattedAccount;
+}
+
 export function BeneficiaryList({
   isListed,
   onSelect,
@@ -99,7 +107,7 @@ export function BeneficiaryList({
                 <ListRow
                   leading={<Avatar name={beneficiary.name} />}
                   title={beneficiary.name}
-                  subtitle={beneficiary.formattedAccount}
+                  subtitle={formatShortAccount(beneficiary)}
                   trailing={null}
                   disabled={isOffline}
                   onPress={() => onSelect(beneficiary)}

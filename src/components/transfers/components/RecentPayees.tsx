@@ -43,7 +43,7 @@ export function RecentPayees({ disabled }: RecentPayeesProps) {
             })}
             disabled={disabled}
             onPress={() => openPayee(payee)}
-            style={styles.payee}
+            style={[styles.payee, disabled && styles.disabled]}
           >
             <View>
               <PayeeAvatar payee={payee} size={AVATAR_SIZE} />
@@ -64,7 +64,12 @@ export function RecentPayees({ disabled }: RecentPayeesProps) {
 }
 
 function getShortLabel({ name, phoneNumber }: Schema<'Payee'>): string {
-  return phoneNumber ? `•• ${phoneNumber.slice(-PHONE_SUFFIX_LENGTH)}` : name;
+  if (phoneNumber) {
+    return `•• ${phoneNumber.slice(-PHONE_SUFFIX_LENGTH)}`;
+  }
+  const [firstWord, ...otherWords] = name.split(' ');
+  const [lastInitial] = otherWords.at(-1) ?? '';
+  return lastInitial ? `${firstWord} ${lastInitial}.` : name;
 }
 
 const styles = StyleSheet.create({
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   payee: { width: 78, alignItems: 'center', gap: spacing.sm },
+  disabled: { opacity: 0.4 },
   typeBadge: {
     position: 'absolute',
     right: -spacing.xs,

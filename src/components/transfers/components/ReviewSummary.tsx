@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing } from '../../../theme';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
 import { AmountText, AppText, DetailRow, Divider, Panel } from '../../common';
 import { useTransferRows } from '../hooks/useTransferRows';
 import { getPayeeLabel } from '../payees';
@@ -17,7 +17,9 @@ interface ReviewSummaryProps {
 export function ReviewSummary({ draft, nameCheckOutcome }: ReviewSummaryProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { payeeRows, noteRows, conversionRows } = useTransferRows(draft);
+  const { phoneRows, noteRows, conversionRows } = useTransferRows(draft);
+  const hasRoomForAvatar =
+    useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   const { review, sendCurrency, feeMinor } = draft;
   const isFeeIncluded = feeMinor > 0 && draft.totalMinor === draft.amountMinor;
   const arrival = draft.isInstant ? 'member' : draft.type;
@@ -25,14 +27,19 @@ export function ReviewSummary({ draft, nameCheckOutcome }: ReviewSummaryProps) {
   return (
     <>
       <View style={styles.header}>
-        <PayeeAvatar payee={draft.payee} size={64} />
+        {hasRoomForAvatar && <PayeeAvatar payee={draft.payee} size={64} />}
         <AmountText amountMinor={draft.amountMinor} currency={sendCurrency} />
         <AppText color="textMuted" align="center">
           {t('transfers.review.to', { name: getPayeeLabel(draft.payee) })}
         </AppText>
+        {draft.payeeAccount && (
+          <AppText variant="secondaryStrong" align="center" tabular>
+            {draft.payeeAccount}
+          </AppText>
+        )}
       </View>
       <Panel>
-        {[...payeeRows, ...noteRows].map((row) => (
+        {[...phoneRows, ...noteRows].map((row) => (
           <DetailRow key={row.label} {...row} />
         ))}
         {nameCheckOutcome && (

@@ -6,6 +6,7 @@ import { useGetTransferQuery } from '../../../api/endpoints/transfers';
 import type { Schema } from '../../../api/types';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import {
+  CopyRow,
   DetailRow,
   ErrorState,
   ListRow,
@@ -47,14 +48,17 @@ function SentTransfer({ transfer }: { transfer: Schema<'Transfer'> }) {
   const isOffline = useIsOffline();
   const openPayee = usePayeeNavigation();
   const shareReceipt = useReceiptSharing(transfer);
-  const { payeeRows, conversionRows } = useTransferRows(transfer);
-  const { payee, amountMinor, note } = transfer;
-  const rows = [...payeeRows, ...conversionRows];
+  const { phoneRows, conversionRows } = useTransferRows(transfer);
+  const { payee, payeeAccount, amountMinor, note } = transfer;
+  const rows = [...phoneRows, ...conversionRows];
 
   return (
     <>
-      {rows.length > 0 && (
+      {(payeeAccount || rows.length > 0) && (
         <Panel>
+          {payeeAccount && (
+            <CopyRow label={t('transfers.rows.account')} value={payeeAccount} />
+          )}
           {rows.map((row) => (
             <DetailRow key={row.label} {...row} />
           ))}

@@ -15,7 +15,7 @@ export function useReceiptSharing(transfer: Schema<'Transfer'>) {
   const { share } = useServices();
   const showToast = useToast();
   const { home } = useHome();
-  const { payeeRows, noteRows, conversionRows } = useTransferRows(transfer);
+  const { phoneRows, noteRows, conversionRows } = useTransferRows(transfer);
   const sentAt = transfer.submittedAt ?? transfer.createdAt;
 
   const rows = [
@@ -28,7 +28,8 @@ export function useReceiptSharing(transfer: Schema<'Transfer'>) {
       label: t('transfers.rows.to'),
       value: transfer.type === 'phone' ? undefined : transfer.payee.name,
     },
-    ...payeeRows,
+    { label: t('transfers.rows.account'), value: transfer.payeeAccount },
+    ...phoneRows,
     ...noteRows,
     {
       label: t('transfers.rows.fee'),

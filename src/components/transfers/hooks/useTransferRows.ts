@@ -22,7 +22,7 @@ export function useTransferRows(transfer: Schema<'Transfer'>) {
   const format = useFormat();
   const { type, payee, rate, sendCurrency, receiveCurrency } = transfer;
 
-  const payeeRows = omitEmptyRows([
+  const phoneRows = omitEmptyRows([
     {
       label: t('transfers.rows.phoneNumber'),
       value: payee.phoneNumber && formatPhone(payee.phoneNumber),
@@ -31,7 +31,6 @@ export function useTransferRows(transfer: Schema<'Transfer'>) {
       label: t('transfers.rows.operator'),
       value: type === 'phone' && payee.name,
     },
-    { label: t('transfers.rows.account'), value: transfer.payeeAccount },
   ]);
   const noteRows = omitEmptyRows([
     {
@@ -55,5 +54,5 @@ export function useTransferRows(transfer: Schema<'Transfer'>) {
     },
   ]);
 
-  return { payeeRows, noteRows, conversionRows };
+  return { phoneRows, noteRows, conversionRows };
 }

@@ -6,7 +6,13 @@ import type { Schema } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSubmitErrors } from '../../hooks/useSubmitErrors';
 import { useValidators } from '../../hooks/useValidators';
-import { AppText, FormPasswordField, OfflineBanner, Screen } from '../common';
+import {
+  AppText,
+  FormPasswordField,
+  OfflineBanner,
+  Screen,
+  Spacer,
+} from '../common';
 import { SubmitButton } from '../onboarding/components/SubmitButton';
 import { useFieldChain } from '../onboarding/hooks/useFieldChain';
 import { ChangeResult } from './components/ChangeResult';
@@ -34,7 +40,8 @@ function PasswordsStep() {
         {...chainField('currentPassword')}
       />
       <NewPasswordField {...chainField('newPassword')} />
-      <AppText variant="secondary" color="textMuted">
+      <Spacer />
+      <AppText variant="secondary" color="textMuted" align="center">
         {t('profile.password.forgotten')}
       </AppText>
     </Screen>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   enterCode,
@@ -15,6 +15,14 @@ import {
 } from '../../../dev/testServer/routes/onboarding';
 import { OTHER_DEVICE_ID } from '../../../dev/testServer/routes/profile';
 
+// pressButton would await the submission, which ends only after the code is entered.
+async function submitForm(buttonName: string) {
+  const button = await screen.findByRole('button', { name: buttonName });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
+
 describe('personal details', () => {
   it('shows the new e-mail address once its code is verified', async () => {
     const { server } = await renderApp();
@@ -26,7 +34,7 @@ describe('personal details', () => {
 
     await pressButton(/camille@example.com/);
     await typeText('E-mail', 'new@example.com');
-    await pressButton('Send code');
+    await submitForm('Send code');
     await enterCode();
     await typeText('E-mail code', TEST_OTP);
     await pressButton('Done');
@@ -39,7 +47,7 @@ describe('personal details', () => {
     await openRoute('ChangeContact', { contactType: 'phone' });
 
     await typeText('Mobile number', '07 81 23 45 67');
-    await pressButton('Send code');
+    await submitForm('Send code');
     await enterCode();
 
     await screen.findByLabelText('SMS code');
@@ -54,7 +62,7 @@ describe('personal details', () => {
 
     await pressButton(/Home address/);
     await typeText('Street and number', '1 quai Perrache');
-    await pressButton('Save');
+    await submitForm('Save');
     await enterCode();
 
     await screen.findByText('Address saved');
@@ -83,7 +91,7 @@ describe('the password change', () => {
     await openRoute('ChangePassword');
     await typeText('Current password', currentPassword);
     await typeText('New password', newPassword);
-    await pressButton('Change password');
+    await submitForm('Change password');
   }
 
   it('refuses a short password before asking for the code', async () => {
@@ -91,7 +99,7 @@ describe('the password change', () => {
 
     await submitPasswords(TEST_PASSWORD, 'short');
 
-    expect(screen.getByText('Use at least 8 characters')).toBeOnTheScreen();
+    await screen.findByText('Use at least 8 characters');
     expect(screen.queryByText('Enter your code')).toBeNull();
   });
 
@@ -110,7 +118,7 @@ describe('the device list', () => {
   async function signOutOtherDevice() {
     await openRoute('Devices');
     await pressButton(/iPhone 17/);
-    await pressButton('Sign out this device');
+    await submitForm('Sign out this device');
     await enterCode();
   }
 

@@ -12,6 +12,8 @@ import (
 	"florin/server/internal/httpapi/apigen"
 )
 
+const newPassword = "a new passphrase"
+
 func createMember(t *testing.T) (*testenv.Env, *devserver.Member) {
 	t.Helper()
 	env := testenv.New(t)
@@ -26,7 +28,7 @@ func startPhoneChange(env *testenv.Env, member *devserver.Member, phone string) 
 	return env.SendConfirmed(member, http.MethodPost, "/me/phone", apigen.PhoneChange{Phone: phone})
 }
 
-func changePassword(env *testenv.Env, member *devserver.Member, currentPassword, newPassword string) testenv.Response {
+func changePassword(env *testenv.Env, member *devserver.Member, currentPassword string) testenv.Response {
 	return env.SendConfirmed(member, http.MethodPut, "/me/password", apigen.PasswordChange{CurrentPassword: currentPassword, NewPassword: newPassword})
 }
 
@@ -106,10 +108,10 @@ func TestChangePassword_ReplacesPassword(t *testing.T) {
 	t.Parallel()
 	env, member := createMember(t)
 
-	changePassword(env, member, member.Password, "a new passphrase").RequireSuccess()
+	changePassword(env, member, member.Password).RequireSuccess()
 
 	startSignIn(env, member.Email, member.Password).RequireError(422, "invalid_credentials")
-	startSignIn(env, member.Email, "a new passphrase").RequireSuccess()
+	startSignIn(env, member.Email, newPassword).RequireSuccess()
 }
 
 func TestChangePassword_RevokesOtherSessionsOnly(t *testing.T) {
@@ -117,7 +119,7 @@ func TestChangePassword_RevokesOtherSessionsOnly(t *testing.T) {
 	env, member := createMember(t)
 	otherDevice := env.SignIn(member, "other-phone")
 
-	changePassword(env, member, member.Password, "a new passphrase").RequireSuccess()
+	changePassword(env, member, member.Password).RequireSuccess()
 
 	env.Get(otherDevice, "/me").RequireError(401, "unauthorized")
 	env.Get(member, "/me").RequireSuccess()
@@ -128,7 +130,7 @@ func TestChangePassword_CancelsSignInWithPreviousPassword(t *testing.T) {
 	env, member := createMember(t)
 	signIn := testenv.Decode[apigen.Verification](startSignIn(env, member.Email, member.Password))
 
-	changePassword(env, member, member.Password, "a new passphrase").RequireSuccess()
+	changePassword(env, member, member.Password).RequireSuccess()
 
 	env.SendLatestCode(signIn).RequireError(422, "verification_expired")
 }
@@ -137,7 +139,7 @@ func TestChangePassword_RequiresCurrentPassword(t *testing.T) {
 	t.Parallel()
 	env, member := createMember(t)
 
-	refusal := changePassword(env, member, "wrong password", "a new passphrase").RequireError(422, "incorrect_password")
+	refusal := changePassword(env, member, "wrong password").RequireError(422, "incorrect_password")
 
 	assert.Equal(t, "currentPassword", *refusal.Field)
 }

@@ -7,7 +7,7 @@ export const profile: typeof english = {
     contact: 'Coordonnées',
     address: 'Adresse postale',
     restricted:
-      'Vous avez réinitialisé votre mot de passe. Par sécurité, vous pourrez les modifier à partir du {{time}}.',
+      'Vous avez réinitialisé votre mot de passe. Par sécurité, les modifications sont suspendues. Reprise\u00a0: {{time}}.',
     identity: 'Identité',
     verified: 'Vérifiée',
     residence: 'Pays de résidence',
@@ -44,7 +44,7 @@ export const profile: typeof english = {
     description: 'Vos autres appareils seront déconnectés.',
     current: 'Mot de passe actuel',
     new: 'Nouveau mot de passe',
-    hint: 'Au moins 8 caractères, et utilisé nulle part ailleurs',
+    hint: 'Unique, d’au moins 8 caractères',
     forgotten:
       'Mot de passe actuel oublié\u00a0? Déconnectez-vous, puis choisissez «\u00a0Mot de passe oublié\u00a0?\u00a0».',
     submit: 'Changer le mot de passe',

@@ -2,6 +2,8 @@ package card_test
 
 import (
 	"net/http"
+	"regexp"
+	"strings"
 	"testing"
 	"time"
 
@@ -117,19 +119,28 @@ func TestRevealCard_RefusesMemberAfterPasswordReset(t *testing.T) {
 	assert.Equal(t, "temporarily_restricted", f.postToCard(f.getVirtualCard().ID, "reveal", nil).GetErrorCode())
 }
 
+// countFieldOccurrences counts value as a whole field, because a few digits also occur inside IDs and times.
+func countFieldOccurrences(text, value string) int {
+	return len(regexp.MustCompile(`[(,"=]`+value+`[),"\\\s]`).FindAllString(strings.ReplaceAll(text, "status=", "status"), -1))
+}
+
 func TestCardData_ReachesNeitherDatabaseNorLogs(t *testing.T) {
 	f := newFixture(t, 10_00)
-	cardID := f.createActivePhysicalCard()
+	cardID, last4 := f.createDeliveredCard()
+	textBefore := f.DumpDatabase() + f.GetLogs()
+
+	f.postToCard(cardID, "activation", apigen.CardActivation{Last4: last4, PIN: validPIN}).RequireSuccess()
 	details := testenv.Decode[apigen.CardDetails](f.postToCard(cardID, "reveal", nil))
 	f.scheme.IsDown.Store(true)
 	f.SendConfirmed(f.member, http.MethodPut, "/cards/"+cardID.String()+"/pin", apigen.CardPINChange{PIN: validPIN}).
 		RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
-	storedText := f.DumpDatabase() + f.GetLogs()
-
-	assert.NotContains(t, storedText, details.Number)
-	// Short values occur by chance inside IDs and amounts, so look for them as whole fields.
-	assert.NotRegexp(t, `[(,"=](`+details.CVV+`|`+validPIN+`)[),"\\\s]`, storedText)
+	textAfter := f.DumpDatabase() + f.GetLogs()
+	require.Positive(t, countFieldOccurrences(textAfter, last4), "the search must find a field that is stored")
+	assert.NotContains(t, textAfter, details.Number)
+	for _, secret := range []string{details.CVV, validPIN} {
+		assert.Equal(t, countFieldOccurrences(textBefore, secret), countFieldOccurrences(textAfter, secret))
+	}
 }
 
 func TestFreezeCard_NeedsNoConfirmation(t *testing.T) {

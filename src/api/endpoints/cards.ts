@@ -72,3 +72,14 @@ export function updateCachedCard(card: Schema<'Card'>) {
     );
   });
 }
+
+// Unlike a hook's `refetch`, these stay safe to dispatch after the screen has closed.
+const REFRESH_OPTIONS = { subscribe: false, forceRefetch: true };
+
+export function refreshCards() {
+  return cardsApi.endpoints.listCards.initiate(undefined, REFRESH_OPTIONS);
+}
+
+export function refreshChallenge(challengeId: string) {
+  return cardsApi.endpoints.getChallenge.initiate(challengeId, REFRESH_OPTIONS);
+}

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListCardsQuery } from '../../api/endpoints/cards';
+import { refreshCards, useListCardsQuery } from '../../api/endpoints/cards';
 import { isApiError } from '../../api/errors';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
 import {
   Button,
   OfflineBanner,
@@ -24,9 +25,10 @@ export function ActivateCardScreen({
 }: ScreenProps<'ActivateCard'>) {
   const { t } = useTranslation();
   const getErrorText = useErrorMessage();
+  const dispatch = useAppDispatch();
   const { sendConfirmed } = useConfirmation();
   const { cardId } = route.params;
-  const { data, refetch } = useListCardsQuery();
+  const { data } = useListCardsQuery();
   const card = data?.cards.find(({ id }) => id === cardId);
   const remainingAttempts = card?.delivery?.remainingActivationAttempts;
   const [step, setStep] = useState<'digits' | 'pin' | 'done'>('digits');
@@ -62,7 +64,7 @@ export function ActivateCardScreen({
         setStep('done');
       }
     } catch (error) {
-      await refetch();
+      await dispatch(refreshCards());
       if (!isApiError(error) || error.code !== 'card_digits_mismatch') {
         return getErrorText(error);
       }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListCardsQuery } from '../../api/endpoints/cards';
+import { refreshCards, useListCardsQuery } from '../../api/endpoints/cards';
 import { type ApiError, convertToApiError } from '../../api/errors';
 import type { Schema } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
 import { createUuid } from '../../utils/createUuid';
 import {
   Banner,
@@ -34,6 +35,7 @@ export function OrderCardReviewScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const isOffline = useIsOffline();
+  const dispatch = useAppDispatch();
   const { sendConfirmed, biometricIcon } = useConfirmation();
   const { home } = useHome();
   const { data: cardList, error, refetch } = useListCardsQuery();
@@ -60,7 +62,7 @@ export function OrderCardReviewScreen({
         setOrderedCard(outcome.data);
       }
     } catch (cause) {
-      await refetch();
+      await dispatch(refreshCards());
       setOrderError(convertToApiError(cause));
     } finally {
       setIsOrdering(false);

@@ -28,13 +28,7 @@ function ChallengeView({ challengeId }: { challengeId: string }) {
   });
 
   if (data?.result === 'pending') {
-    return (
-      <ChallengeRequest
-        challenge={data}
-        onElapsed={startPolling}
-        onRefresh={refetch}
-      />
-    );
+    return <ChallengeRequest challenge={data} onElapsed={startPolling} />;
   }
   if (data) {
     if (isPolling) {

@@ -8,7 +8,7 @@ export const cards = {
     notOrdered: 'Not ordered yet',
     ordered: 'Ordered',
     shipped: 'On its way',
-    inactive: 'Ready to activate',
+    inactive: 'Not active',
     activationLocked: 'Activation blocked',
     active: 'Active',
     frozen: 'Frozen',

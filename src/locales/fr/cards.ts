@@ -123,7 +123,7 @@ export const cards: typeof english = {
   },
   order: {
     action: 'Commander une carte physique',
-    terms: '{{fee}} une fois · valable {{years}} ans',
+    terms: '{{fee}} · valable {{years}} ans',
     addressHeading: 'Où l’envoyer\u00a0?',
     addressDescription:
       'Nous livrons dans votre pays de résidence\u00a0: {{country}}.',

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -28,19 +28,34 @@ export function CardCarousel({
 }: CardCarouselProps) {
   const scrollView = useRef<ScrollView>(null);
   const scrolledIndex = useRef(0);
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const pageWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const pageInterval = pageWidth + PAGE_GAP;
 
+  const scrollToSelectedPage = useEffectEvent((animated: boolean) =>
+    scrollView.current?.scrollTo({ x: index * pageInterval, animated })
+  );
+
   useEffect(() => {
     // A swipe already moves the pages; scroll only for a selection made elsewhere.
-    // A covered screen cannot scroll, so that waits for its focus.
-    if (isFocused && index !== scrolledIndex.current) {
-      scrollView.current?.scrollTo({ x: index * pageInterval });
+    if (index !== scrolledIndex.current) {
+      scrollToSelectedPage(true);
     }
-  }, [index, isFocused, pageInterval]);
+  }, [index]);
+
+  useEffect(() => {
+    // A covered screen cannot scroll, so its offset can be out of date on return.
+    if (isFocused) {
+      scrollToSelectedPage(false);
+    }
+  }, [isFocused]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    // An event that arrives after the screen is covered must not select another card.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const nearestIndex = Math.round(
       event.nativeEvent.contentOffset.x / pageInterval
     );

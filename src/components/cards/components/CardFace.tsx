@@ -2,7 +2,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Truck from 'lucide-react-native/icons/truck';
@@ -35,7 +34,7 @@ interface StatusStyle {
 }
 
 const STATUS_STYLES: Record<DisplayedStatus, StatusStyle> = {
-  notOrdered: { icon: Plus },
+  notOrdered: {},
   ordered: { variant: 'inactive', icon: Clock, outline: 'textMuted' },
   shipped: { variant: 'inactive', icon: Truck, outline: 'accent' },
   inactive: { icon: Lock, outline: 'positive' },

@@ -2,12 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeclineChallengeMutation } from '../../../api/endpoints/cards';
+import {
+  refreshChallenge,
+  useDeclineChallengeMutation,
+} from '../../../api/endpoints/cards';
 import type { Schema } from '../../../api/types';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useAppDispatch } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import {
   AmountText,
@@ -27,19 +31,17 @@ type Decision = Schema<'ChallengeDecision'>['decision'];
 interface ChallengeRequestProps {
   challenge: Schema<'Challenge'>;
   onElapsed: () => void;
-  /** Fetches the challenge again. The server's result is the only one shown. */
-  onRefresh: () => Promise<unknown>;
 }
 
 export function ChallengeRequest({
   challenge,
   onElapsed,
-  onRefresh,
 }: ChallengeRequestProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const getErrorText = useErrorMessage();
   const isOffline = useIsOffline();
+  const dispatch = useAppDispatch();
   const { sendConfirmed, biometricIcon } = useConfirmation();
   const [declineChallenge] = useDeclineChallengeMutation();
   const [runningDecision, setRunningDecision] = useState<Decision>();
@@ -72,7 +74,8 @@ export function ChallengeRequest({
     } catch (error) {
       setErrorText(getErrorText(error));
     }
-    await onRefresh();
+    // After a lost reply too, the stored result is the one to show.
+    await dispatch(refreshChallenge(id));
     setRunningDecision(undefined);
   }
 

@@ -6,7 +6,7 @@ export const cardsErrors = {
   card_digits_mismatch:
     'Ces chiffres ne correspondent pas à la carte que nous vous avons envoyée.',
   card_activation_locked:
-    'Trop d’essais incorrects. Déclarez cette carte perdue et commandez-en une autre.',
+    'Trop d’essais incorrects. Faites opposition, puis commandez une autre carte.',
   card_pin_too_simple:
     'Ce code PIN est trop facile à deviner. Évitez les chiffres identiques ou qui se suivent.',
 };

@@ -4,6 +4,7 @@ import { Provider, type ProviderProps } from 'react-redux';
 import {
   enterCode,
   openRoute,
+  pressButton,
   renderApp,
   TestServerError,
 } from '../../../dev/testing';
@@ -24,11 +25,6 @@ async function openCards(cards: Schema<'Card'>[] = [buildCard()]) {
   await openRoute('Tabs', { screen: 'Cards' });
   await screen.findByRole('button', { name: /^Virtual card/ });
   return environment;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function revealDetails() {

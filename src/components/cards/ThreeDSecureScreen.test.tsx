@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterCode, renderApp } from '../../../dev/testing';
+import { enterCode, pressButton, renderApp } from '../../../dev/testing';
 import {
   buildChallenge,
   serveChallenges,
@@ -23,11 +23,6 @@ function renderWithChallenges(
     session,
     routes: (server) => serveChallenges(server, challenges),
   });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('3-D Secure', () => {

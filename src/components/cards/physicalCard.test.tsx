@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Provider, type ProviderProps } from 'react-redux';
 
 import {
   enterCode,
   openRoute,
+  pressButton,
   renderApp,
   type TestServer,
   TestServerError,
@@ -19,11 +20,6 @@ import {
   serveCards,
   TEST_PHYSICAL_LAST4,
 } from '../../../dev/testServer/routes/cards';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('ordering a physical card', () => {
   async function openReview(routes?: (server: TestServer) => void) {

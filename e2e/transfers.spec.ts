@@ -122,7 +122,6 @@ test('a returned bank transfer shows its timeline and the refund', async ({
   app,
   devServer,
   page,
-  send,
 }) => {
   await setTransferSettings(devServer, { payoutMode: 'return' });
   const sender = await devServer.createMember({ balanceMinor: 10000 });

@@ -141,8 +141,11 @@ export class SendFlow {
 
 /** Adds `send`, and restores the simulator's transfer settings for the worker's next test. */
 export const test = base.extend<{ send: SendFlow }>({
-  async send({ app, devServer, t }, provide) {
-    await provide(new SendFlow(app, t));
-    await setTransferSettings(devServer);
-  },
+  send: [
+    async ({ app, devServer, t }, provide) => {
+      await provide(new SendFlow(app, t));
+      await setTransferSettings(devServer);
+    },
+    { auto: true },
+  ],
 });

@@ -93,8 +93,8 @@ export function addTransfersRoutes(server: TestServer): void {
     ],
   }));
 
-  server.on('get', '/fx/destination', ({ query }) => ({
-    country: query.country,
+  server.on('get', '/fx/destination', () => ({
+    country: 'US',
     accountFormat: 'routing_number',
     defaultCurrency: 'USD',
     currencies: ['EUR', 'JPY', 'USD'],

@@ -21,7 +21,7 @@ it('opens the amount step for a recent payee', async () => {
 it('disables every transfer type when the network is offline', async () => {
   const { device } = await openHub();
 
-  act(() => device.update({ isOnline: false }));
+  await act(async () => device.update({ isOnline: false }));
 
   for (const name of [/^Member/, /^Bank/, /^Phone/, /^World/]) {
     expect(screen.getByRole('button', { name })).toBeDisabled();

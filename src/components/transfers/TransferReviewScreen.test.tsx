@@ -76,7 +76,7 @@ it('sends one request when Confirm is pressed twice', async () => {
 it('disables Confirm when the network is offline', async () => {
   const { device } = await openReview();
 
-  act(() => device.update({ isOnline: false }));
+  await act(async () => device.update({ isOnline: false }));
 
   expect(
     screen.getByRole('button', { name: 'Confirm and send' })
@@ -117,7 +117,7 @@ it('replaces Confirm with a refresh when the quote has expired', async () => {
     buildTransfer({ rate: '0.85', quoteExpiresAt: '2027-01-10T12:01:00Z' })
   );
 
-  act(() =>
+  await act(async () =>
     device.update({ clockOffsetMs: device.getState().clockOffsetMs + 61_000 })
   );
 

@@ -60,7 +60,7 @@ it('hides the quote as soon as the amount changes', async () => {
 it('drafts with the refreshed quote after the first has expired', async () => {
   const { device, server } = await openQuote();
   await typeQuotedAmount('100');
-  act(() =>
+  await act(async () =>
     device.update({ clockOffsetMs: device.getState().clockOffsetMs + 61_000 })
   );
 

@@ -42,8 +42,8 @@ type bankCredit struct {
 	CreatedAt time.Time
 }
 
-// ReceiveBankCredit credits an incoming transfer once. Money for an unknown or closed account, or in
-// another currency, goes back to its sender.
+// ReceiveBankCredit credits an incoming transfer once. Money for an unknown account, for a closed
+// account that owes nothing, or in another currency, goes back to its sender.
 func (s *Service) ReceiveBankCredit(ctx context.Context, event BankCreditEvent) (Outcome, error) {
 	credit := bankCredit{ID: event.CreditID, AccountID: event.AccountID, Outcome: OutcomeCredited, CreatedAt: s.Clock.Now()}
 	var transaction *ledger.Transaction

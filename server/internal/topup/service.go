@@ -53,9 +53,9 @@ type Service struct {
 	Notifications *notification.Service
 }
 
-// checkCanTopUp also admits a closing account that owes money, which could otherwise never close.
+// checkCanTopUp also admits a closing or closed account that owes money, because the debt blocks closing and erasure.
 func checkCanTopUp(account *ledger.Account) error {
-	if account.Status == ledger.AccountClosing && account.OwedMinor > 0 {
+	if account.OwedMinor > 0 {
 		return nil
 	}
 	return account.CheckCanReceive()

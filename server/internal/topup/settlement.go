@@ -2,7 +2,6 @@ package topup
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,15 +14,12 @@ import (
 	"florin/server/internal/notification"
 )
 
-const (
-	// After this delay a charge that the partner has not received can no longer succeed, even with clock skew.
-	lookupDelay     = 2 * chargeValidity
-	lookupBatchSize = 500
-)
+// After this delay a charge that the partner has not received can no longer succeed, even with clock skew.
+const lookupDelay = 2 * chargeValidity
 
 var failureReasonsByStatus = map[ChargeStatus]string{ChargeDeclined: "card_declined", ChargeNotReceived: "not_charged"}
 
-// ApplyChargeStatus settles a pending top-up. The first final status wins; later ones change nothing.
+// ApplyChargeStatus settles a top-up once. A status that the top-up does not accept changes nothing.
 func (s *Service) ApplyChargeStatus(ctx context.Context, id uuid.UUID, status ChargeStatus) (*TopUp, error) {
 	now := s.Clock.Now()
 	var topUp TopUp
@@ -31,7 +27,7 @@ func (s *Service) ApplyChargeStatus(ctx context.Context, id uuid.UUID, status Ch
 		if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&topUp, "id = ?", id).Error; err != nil {
 			return database.WrapLookupError(err, "top-up", id)
 		}
-		if topUp.Status != ledger.StatusPending || status == ChargePending {
+		if !topUp.acceptsStatus(status) {
 			return nil
 		}
 		return settleTopUp(tx, &topUp, status, now)
@@ -41,6 +37,15 @@ func (s *Service) ApplyChargeStatus(ctx context.Context, id uuid.UUID, status Ch
 	}
 	s.Notifications.Publish(ctx, topUp.AccountID, notification.Event{Type: notification.EventAccountChanged})
 	return &topUp, nil
+}
+
+// acceptsStatus lets the first final status win, with one exception: ChargeNotReceived is inferred
+// from a 404, which a proxy can also send, so the partner's later report of a charge overrides it.
+func (t *TopUp) acceptsStatus(status ChargeStatus) bool {
+	if t.Status == ledger.StatusPending {
+		return status != ChargePending
+	}
+	return status == ChargeSucceeded && t.FailureReason == failureReasonsByStatus[ChargeNotReceived]
 }
 
 func settleTopUp(tx *gorm.DB, topUp *TopUp, status ChargeStatus, now time.Time) error {
@@ -67,20 +72,12 @@ func settleTopUp(tx *gorm.DB, topUp *TopUp, status ChargeStatus, now time.Time) 
 
 // ResolvePendingTopUps asks the partner about the charges whose reply and webhook never arrived.
 func (s *Service) ResolvePendingTopUps(ctx context.Context) error {
-	var ids []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&TopUp{}).Where("status = 'pending' AND created_at < ?", s.Clock.Now().Add(-lookupDelay)).
-		Order("created_at").Limit(lookupBatchSize).Pluck("id", &ids).Error
-	if err != nil {
-		return fmt.Errorf("list pending top-ups: %w", err)
-	}
-
-	var errs []error
-	for _, id := range ids {
-		status, err := s.Acquirer.GetChargeStatus(ctx, id)
+	overdue := s.DB.WithContext(ctx).Where("status = 'pending' AND created_at < ?", s.Clock.Now().Add(-lookupDelay))
+	return database.ForEachRow(overdue, func(topUp *TopUp) error {
+		status, err := s.Acquirer.GetChargeStatus(ctx, topUp.ID)
 		if err == nil && status != ChargePending {
-			_, err = s.ApplyChargeStatus(ctx, id, status)
+			_, err = s.ApplyChargeStatus(ctx, topUp.ID, status)
 		}
-		errs = append(errs, err)
-	}
-	return errors.Join(errs...)
+		return err
+	})
 }

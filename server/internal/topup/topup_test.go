@@ -1,6 +1,7 @@
 package topup_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
 	"time"
@@ -15,6 +16,7 @@ import (
 	"florin/server/internal/httpapi/apigen"
 	"florin/server/internal/ledger"
 	"florin/server/internal/partner/partnergen"
+	"florin/server/internal/topup"
 )
 
 func setUpMember(t *testing.T) (*testenv.Env, *devserver.Member) {
@@ -128,6 +130,62 @@ func TestResolvePendingTopUps_FailsChargeThatNeverArrived(t *testing.T) {
 	env.RunPeriodicTasks()
 
 	assert.Equal(t, new(apigen.TopUpFailureReasonNotCharged), getTopUp(env, member, request).FailureReason)
+}
+
+func TestResolvePendingTopUps_ReachesChargeBehindManyUnresolvedOnes(t *testing.T) {
+	env, member := setUpMember(t)
+	request := newRequest(simulator.LostReplyCardNumber, 50_00)
+	lostReplyID := testenv.Decode[apigen.TopUp](sendTopUp(env, member, request)).ID
+	require.NoError(t, env.DB.Exec(`INSERT INTO top_ups
+		SELECT lpad(to_hex(number), 32, '0')::uuid, account_id, gen_random_uuid(), transaction_id, amount_minor,
+			currency, card_last4, status, failure_reason, created_at - interval '1 hour'
+		FROM top_ups, generate_series(1, 600) AS number`).Error)
+	service := *env.App.Services.TopUps
+	service.Acquirer = singleResultAcquirer{succeededID: lostReplyID}
+	env.Clock.Advance(3 * time.Minute)
+
+	require.NoError(t, service.ResolvePendingTopUps(t.Context()))
+
+	assert.Equal(t, apigen.TopUpStatusCompleted, getTopUp(env, member, request).Status)
+}
+
+// singleResultAcquirer reports every charge but succeededID as pending.
+type singleResultAcquirer struct {
+	topup.CardAcquirer
+	succeededID uuid.UUID
+}
+
+func (a singleResultAcquirer) GetChargeStatus(_ context.Context, id uuid.UUID) (topup.ChargeStatus, error) {
+	if id == a.succeededID {
+		return topup.ChargeSucceeded, nil
+	}
+	return topup.ChargePending, nil
+}
+
+func TestReceiveChargeResult_CreditsChargeThatLookupDidNotFind(t *testing.T) {
+	env, member := setUpMember(t)
+	topUp := testenv.Decode[apigen.TopUp](sendTopUp(env, member, newRequest(simulator.LostRequestCardNumber, 50_00)))
+	env.Clock.Advance(3 * time.Minute)
+	env.RunPeriodicTasks()
+	event := apigen.ChargeResultEvent{ChargeID: topUp.ID, Status: apigen.ChargeResultEventStatusSucceeded}
+
+	for range 2 {
+		require.NoError(t, env.Simulator.SendWebhook(t.Context(), "/webhooks/charges", event, nil))
+	}
+
+	assert.EqualValues(t, 50_00, env.GetAccount(member.UserID).BalanceMinor)
+}
+
+func TestCreateTopUp_RepaysClearingThatArrivedAfterClosing(t *testing.T) {
+	env, member := setUpMember(t)
+	clearing, err := env.BuildCardPaymentEvent(t.Context(), devserver.CardPayment{UserID: member.UserID, AmountMinor: 12_00, Merchant: "Atelier Nord"})
+	require.NoError(t, err)
+	env.SetAccountStatus(member.UserID, ledger.AccountClosed)
+	require.NoError(t, env.Simulator.Cards.SendClearing(t.Context(), clearing))
+
+	sendTopUp(env, member, newRequest(simulator.SucceedingCardNumber, 12_00)).RequireSuccess()
+
+	assert.Zero(t, env.GetAccount(member.UserID).OwedMinor)
 }
 
 func TestCreateTopUp_CountsPendingTopUpsInMonthlyLimit(t *testing.T) {

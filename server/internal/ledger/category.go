@@ -70,13 +70,3 @@ func ChangeCategory(db *gorm.DB, accountID, id uuid.UUID, category Category, alw
 	})
 	return transaction, err
 }
-
-// GetMerchantCategory returns the member's category for merchant, or defaultCategory without a rule.
-func GetMerchantCategory(db *gorm.DB, accountID uuid.UUID, merchant string, defaultCategory Category) (Category, error) {
-	category := defaultCategory
-	err := db.Raw("SELECT category FROM merchant_categories WHERE account_id = ? AND merchant_key = ?", accountID, FoldText(merchant)).Scan(&category).Error
-	if err != nil {
-		return "", fmt.Errorf("get merchant category account_id=%s: %w", accountID, err)
-	}
-	return category, nil
-}

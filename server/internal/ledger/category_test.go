@@ -45,14 +45,17 @@ func TestChangeCategory_StoresMerchantRuleOnlyOnRequest(t *testing.T) {
 
 	for _, step := range []struct {
 		alwaysForMerchant bool
-		expected          ledger.Category
-	}{{false, ledger.CategoryOther}, {true, ledger.CategoryLeisure}} {
+		expected          []ledger.MerchantCategory
+	}{
+		{false, []ledger.MerchantCategory{}},
+		{true, []ledger.MerchantCategory{{AccountID: fixture.accountID, MerchantKey: "marche bastille", Category: ledger.CategoryLeisure}}},
+	} {
 		_, err := ledger.ChangeCategory(fixture.DB, fixture.accountID, purchaseID, ledger.CategoryLeisure, step.alwaysForMerchant)
 		require.NoError(t, err)
 
-		category, err := ledger.GetMerchantCategory(fixture.DB, fixture.accountID, "MARCHE BASTILLE", ledger.CategoryOther)
-		require.NoError(t, err)
-		assert.Equal(t, step.expected, category)
+		var rules []ledger.MerchantCategory
+		require.NoError(t, fixture.DB.Find(&rules).Error)
+		assert.Equal(t, step.expected, rules)
 	}
 }
 

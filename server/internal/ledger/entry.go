@@ -89,8 +89,16 @@ func (b *entryBuilder) applyMovement(entryType EntryType, movement Movement) err
 	b.moveBalance(account, EntryOwedRepayment, BookOwed, min(account.BalanceMinor, account.OwedMinor))
 	if account.Status == AccountClosed {
 		b.moveBalance(account, EntryPayable, BookPayable, account.BalanceMinor)
+		b.repayFromPayable(account)
 	}
 	return nil
+}
+
+// repayFromPayable nets the two amounts, so that an operator never pays out money that the member owes.
+func (b *entryBuilder) repayFromPayable(account *Account) {
+	amountMinor := min(account.PayableMinor, account.OwedMinor)
+	b.postToAccount(account, Posting{EntryType: EntryOwedRepayment, Book: BookPayable, AmountMinor: -amountMinor})
+	b.postToAccount(account, Posting{EntryType: EntryOwedRepayment, Book: BookOwed, AmountMinor: amountMinor})
 }
 
 // moveBalance moves amountMinor from the balance of account to another of its books.

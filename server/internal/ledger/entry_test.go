@@ -122,6 +122,18 @@ func TestPostEntry_RecordsCreditOnClosedAccountAsPayable(t *testing.T) {
 	assert.EqualValues(t, 45_00, account.PayableMinor)
 }
 
+func TestPostEntry_TakesLateDebitOnClosedAccountFromPayable(t *testing.T) {
+	fixture := setUpAccount(t, 0)
+	fixture.SetAccountStatus(fixture.accountID, ledger.AccountClosed)
+	fixture.mustPostCardTransaction(t, 45_00)
+
+	fixture.mustPostCardTransaction(t, -30_00, allowShortfall)
+
+	account := fixture.GetAccount(fixture.accountID)
+	assert.Zero(t, account.OwedMinor)
+	assert.EqualValues(t, 15_00, account.PayableMinor)
+}
+
 func TestPostEntry_NeverPostsBeforePreviousPosting(t *testing.T) {
 	fixture := setUpAccount(t, 50_00)
 	previousPostedAt := fixture.GetAccount(fixture.accountID).LastPostedAt

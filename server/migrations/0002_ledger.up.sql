@@ -63,9 +63,10 @@ CREATE INDEX postings_by_account ON postings (account_id, posted_at) WHERE accou
 CREATE TABLE spending_totals (
     account_id   uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
     month        text NOT NULL,
+    day          integer NOT NULL,
     category     text NOT NULL,
     amount_minor bigint NOT NULL,
-    PRIMARY KEY (account_id, month, category)
+    PRIMARY KEY (account_id, month, category, day)
 ) WITH (fillfactor = 80);
 
 CREATE TABLE merchant_categories (

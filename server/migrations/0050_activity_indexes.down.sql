@@ -1,1 +1,1 @@
-DROP INDEX transactions_search, transactions_by_category, transactions_credits, transactions_fees;
+DROP INDEX transactions_search, transactions_with_symbols, transactions_by_category, transactions_credits, transactions_fees;

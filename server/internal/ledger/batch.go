@@ -16,7 +16,7 @@ type batch struct {
 	accounts        []*Account
 	transactions    []*Transaction
 	postings        []Posting
-	spendingChanges []SpendingTotal
+	spendingChanges []spendingChange
 }
 
 func (b *batch) addAccount(account *Account) {
@@ -36,7 +36,7 @@ func (b *batch) addSpending(transaction *Transaction, sign int64) {
 	if !transaction.isSpending() {
 		return
 	}
-	change := SpendingTotal{AccountID: transaction.AccountID, Month: clock.FormatMonth(transaction.CreatedAt)}
+	change := spendingChange{AccountID: transaction.AccountID, Month: clock.FormatMonth(transaction.CreatedAt), Day: transaction.CreatedAt.UTC().Day()}
 	change.Category, change.AmountMinor = transaction.Category, -sign*transaction.AmountMinor
 	b.spendingChanges = append(b.spendingChanges, change)
 	if transaction.FeeMinor != 0 {
@@ -56,9 +56,9 @@ const (
 		INSERT INTO postings SELECT * FROM json_populate_recordset(NULL::postings, ?)
 	)
 	INSERT INTO spending_totals
-	SELECT account_id, month, category, sum(amount_minor) FROM json_populate_recordset(NULL::spending_totals, ?)
-	GROUP BY account_id, month, category
-	ON CONFLICT (account_id, month, category) DO UPDATE SET amount_minor = spending_totals.amount_minor + excluded.amount_minor`
+	SELECT account_id, month, day, category, sum(amount_minor) FROM json_populate_recordset(NULL::spending_totals, ?)
+	GROUP BY account_id, month, day, category
+	ON CONFLICT (account_id, month, category, day) DO UPDATE SET amount_minor = spending_totals.amount_minor + excluded.amount_minor`
 )
 
 // writeBatch writes all rows in one statement, because each round trip extends the account locks.

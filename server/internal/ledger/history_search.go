@@ -19,6 +19,7 @@ var (
 	likeEscaper    = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 	groupRemover   = strings.NewReplacer(" ", "", ",", "", ".", "")
 	shortWordRule  = regexp.MustCompile(`^[\pL\pN]{1,2}$`)
+	symbolWordRule = regexp.MustCompile(`^[^\pL\pN]+$`)
 	amountTextRule = regexp.MustCompile(`^(\d{1,10}|\d{1,3}(?:[ ,.]\d{3}){1,2})(?:[.,](\d{0,2}))?$`)
 )
 
@@ -60,6 +61,10 @@ func buildSearchCondition(searchText string) clause.Expr {
 		} else {
 			conditions = append(conditions, "search_text LIKE ?")
 			values = append(values, "%"+likeEscaper.Replace(word)+"%")
+		}
+		if symbolWordRule.MatchString(word) {
+			// Symbols form no trigram. This implied condition selects the transactions_with_symbols index.
+			conditions = append(conditions, "search_text ~ '[^a-z0-9 ]'")
 		}
 	}
 	condition := strings.Join(conditions, " AND ")

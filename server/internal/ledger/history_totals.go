@@ -2,9 +2,7 @@ package ledger
 
 import (
 	"fmt"
-	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
@@ -28,27 +26,4 @@ func GetMerchantTotal(db *gorm.DB, transaction *Transaction) (MerchantTotal, err
 		return MerchantTotal{}, fmt.Errorf("sum merchant spending transaction_id=%s: %w", transaction.ID, err)
 	}
 	return total, nil
-}
-
-// ListDailySpending returns the spending, fees included, of each UTC day of the month that begins at monthStart.
-func ListDailySpending(db *gorm.DB, accountID uuid.UUID, monthStart time.Time) ([]int64, error) {
-	var rows []struct {
-		Day         int
-		AmountMinor int64
-	}
-	err := db.Model(&Transaction{}).
-		Select("date_part('day', created_at AT TIME ZONE 'UTC')::integer AS day, sum(fee_minor - amount_minor) AS amount_minor").
-		Where("account_id = ?", accountID).
-		Where(SpendingCondition).
-		Scopes(filterByMonth(monthStart)).
-		Group("day").
-		Find(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("list daily spending account_id=%s: %w", accountID, err)
-	}
-	amountsMinor := make([]int64, monthStart.AddDate(0, 1, -1).Day())
-	for _, row := range rows {
-		amountsMinor[row.Day-1] = row.AmountMinor
-	}
-	return amountsMinor, nil
 }

@@ -40,14 +40,15 @@ var reconciliationQueries = []string{
 	) s GROUP BY currency HAVING sum(amount_minor) <> 0`,
 
 	`WITH spending AS (
-		SELECT *, to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM') AS month FROM transactions WHERE ` + SpendingCondition + `
+		SELECT *, to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM') AS month, date_part('day', created_at AT TIME ZONE 'UTC') AS day
+		FROM transactions WHERE ` + SpendingCondition + `
 	)
-	SELECT format('account_id=%s month=%s category=%s spending total is off by %s', account_id, month, category, sum(amount_minor))
+	SELECT format('account_id=%s month=%s day=%s category=%s spending total is off by %s', account_id, month, day, category, sum(amount_minor))
 	FROM (
-		SELECT account_id, month, category, amount_minor FROM spending_totals
-		UNION ALL SELECT account_id, month, category, amount_minor FROM spending
-		UNION ALL SELECT account_id, month, 'fees', -fee_minor FROM spending
-	) s GROUP BY account_id, month, category HAVING sum(amount_minor) <> 0`,
+		SELECT account_id, month, day, category, amount_minor FROM spending_totals
+		UNION ALL SELECT account_id, month, day, category, amount_minor FROM spending
+		UNION ALL SELECT account_id, month, day, 'fees', -fee_minor FROM spending
+	) s GROUP BY account_id, month, day, category HAVING sum(amount_minor) <> 0`,
 }
 
 // Reconcile checks every ledger invariant on one snapshot and describes the mismatches.

@@ -12,8 +12,6 @@ import (
 	"florin/server/internal/plan"
 )
 
-type planFakes struct{}
-
 func (s *Server) newPlanDependencies() app.PlanDependencies {
 	return app.PlanDependencies{ReceiptVerifier: fakestore.Verifier{Clock: s.Clock}}
 }

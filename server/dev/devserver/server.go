@@ -74,7 +74,6 @@ type Server struct {
 
 	identityFakes
 	notificationFakes
-	planFakes
 
 	options      Options
 	dependencies app.Dependencies

@@ -17,8 +17,6 @@ import (
 
 // Handlers implements apigen.StrictServerInterface.
 type Handlers struct {
-	apigen.StrictServerInterface
-
 	DB       *gorm.DB
 	Redis    *redis.Client
 	Clock    clock.Clock

@@ -9,7 +9,7 @@ import (
 func (a *App) wireCards() {
 	cards := &card.Service{
 		DB: a.dependencies.DB, Clock: a.dependencies.Clock,
-		Issuer: a.partner, Queue: a.queue, Notifications: a.Services.Notifications,
+		Issuer: a.partner, Queue: a.queue, Limiter: a.limiter, Notifications: a.Services.Notifications,
 	}
 	a.Services.Cards = cards
 

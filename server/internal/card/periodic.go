@@ -9,12 +9,14 @@ import (
 	"gorm.io/gorm"
 
 	"florin/server/internal/clock"
+	"florin/server/internal/database"
 )
 
-// batchSize bounds one run of a periodic task. The next run takes the rest.
+// batchSize bounds one run of an expiry task. The next run takes the rest.
 const batchSize = 1000
 
 // processBatch runs process on the rows that query selects. One failure does not stop the others.
+// A task that calls the Issuer uses database.ForEachRow, because the same rows can fail in every run.
 func processBatch[Row any](query *gorm.DB, process func(row *Row) error) error {
 	var rows []*Row
 	if err := query.Limit(batchSize).Find(&rows).Error; err != nil {
@@ -60,13 +62,13 @@ func expireCards(scope *gorm.DB, now time.Time) error {
 // ProduceOrderedCards retries the orders whose TaskProduceCard was lost or failed.
 func (s *Service) ProduceOrderedCards(ctx context.Context) error {
 	unproduced := s.DB.WithContext(ctx).Where("last4 = ''").Where(liveCondition)
-	return processBatch(unproduced, func(card *Card) error { return s.ProduceCard(ctx, card.ID) })
+	return database.ForEachRow(unproduced, func(card *Card) error { return s.ProduceCard(ctx, card.ID) })
 }
 
 // ReportChallenges retries the results whose TaskReportChallenge was lost or failed.
 func (s *Service) ReportChallenges(ctx context.Context) error {
 	unreported := s.DB.WithContext(ctx).Where("result <> 'pending' AND NOT is_reported")
-	return processBatch(unreported, func(challenge *Challenge) error { return s.ReportChallenge(ctx, challenge.ID) })
+	return database.ForEachRow(unreported, func(challenge *Challenge) error { return s.ReportChallenge(ctx, challenge.ID) })
 }
 
 // CloseEndedCards closes lost, expired and cancelled cards at the Issuer. Their payments are
@@ -74,7 +76,7 @@ func (s *Service) ReportChallenges(ctx context.Context) error {
 func (s *Service) CloseEndedCards(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	ended := db.Where("status IN ('lost', 'expired', 'cancelled') AND NOT is_closed_at_partner")
-	return processBatch(ended, func(card *Card) error {
+	return database.ForEachRow(ended, func(card *Card) error {
 		if err := s.Issuer.CloseCard(ctx, card.ID); err != nil {
 			return fmt.Errorf("close card id=%s: %w", card.ID, err)
 		}

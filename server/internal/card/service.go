@@ -11,6 +11,7 @@ import (
 	"florin/server/internal/money"
 	"florin/server/internal/notification"
 	"florin/server/internal/queue"
+	"florin/server/internal/ratelimit"
 )
 
 // Issuer is the partner that produces cards and connects them to the card scheme. Every call is idempotent.
@@ -50,6 +51,7 @@ type Service struct {
 	Clock         clock.Clock
 	Issuer        Issuer
 	Queue         *queue.Client
+	Limiter       *ratelimit.Limiter
 	Notifications *notification.Service
 }
 

@@ -13,6 +13,9 @@ import (
 	"florin/server/internal/money"
 )
 
+// A replacement is free for the member, but each one issues a card at the partner.
+const maxReplacementAttemptsPerDay = 10
+
 // deriveVirtualCardID names the virtual card that follows predecessorID: the user for the first
 // card, the replaced card for a later one. A retry therefore asks the Issuer for the same card.
 func deriveVirtualCardID(predecessorID uuid.UUID) uuid.UUID {
@@ -56,6 +59,9 @@ func (s *Service) ReplaceVirtualCard(ctx context.Context, accountID, id uuid.UUI
 		return nil, err
 	}
 	if err := account.CheckCanSend(); err != nil {
+		return nil, err
+	}
+	if err := s.Limiter.Allow(ctx, "card-replacement:"+accountID.String(), maxReplacementAttemptsPerDay, 24*time.Hour); err != nil {
 		return nil, err
 	}
 

@@ -86,6 +86,15 @@ func TestReplaceVirtualCard_KeepsCardWhenIssuerIsDown(t *testing.T) {
 	assert.Equal(t, previous, f.getVirtualCard())
 }
 
+func TestReplaceVirtualCard_AllowsTenAttemptsPerDay(t *testing.T) {
+	f := newFixture(t, 0)
+	for range 10 {
+		f.postToCard(f.getVirtualCard().ID, "replacement", nil).RequireSuccess()
+	}
+
+	f.postToCard(f.getVirtualCard().ID, "replacement", nil).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
 func TestReplaceVirtualCard_RenewsExpiredCard(t *testing.T) {
 	f := newFixture(t, 0)
 	f.Clock.Set(time.Date(2030, time.January, 13, 0, 0, 0, 0, time.UTC))

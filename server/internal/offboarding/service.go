@@ -4,7 +4,6 @@ package offboarding
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -13,6 +12,7 @@ import (
 
 	"florin/server/internal/apperror"
 	"florin/server/internal/clock"
+	"florin/server/internal/database"
 	"florin/server/internal/notification"
 	"florin/server/internal/ratelimit"
 	"florin/server/internal/transfer"
@@ -30,7 +30,6 @@ const (
 	retentionMonths = 5 * 12
 	// erasureDelay keeps a member reachable for as long as a bank can take to return the closing payout.
 	erasureDelay = 7 * 24 * time.Hour
-	batchSize    = 200
 )
 
 // Service holds the offboarding use cases and periodic tasks.
@@ -45,18 +44,13 @@ type Service struct {
 
 // forEachClosure calls process for the user of each closure that query selects. One failure does not stop the others.
 func forEachClosure(ctx context.Context, query *gorm.DB, process func(context.Context, uuid.UUID) error) error {
-	var closures []Closure
-	var failures []error
-	err := query.WithContext(ctx).FindInBatches(&closures, batchSize, func(*gorm.DB, int) error {
-		for _, closure := range closures {
-			// Another server instance can delete the user after the batch was read.
-			if err := process(ctx, closure.UserID); err != nil && apperror.GetCode(err) != apperror.CodeNotFound {
-				failures = append(failures, fmt.Errorf("process closure user_id=%s: %w", closure.UserID, err))
-			}
+	return database.ForEachRow(query.WithContext(ctx), func(closure *Closure) error {
+		// Another server instance can delete the user after the row was read.
+		if err := process(ctx, closure.UserID); err != nil && apperror.GetCode(err) != apperror.CodeNotFound {
+			return fmt.Errorf("process closure user_id=%s: %w", closure.UserID, err)
 		}
 		return nil
-	}).Error
-	return errors.Join(append(failures, err)...)
+	})
 }
 
 // updateState runs change on the locked State of userID and saves its Closure.

@@ -2,7 +2,6 @@ package plan
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,15 +9,13 @@ import (
 	"gorm.io/gorm"
 
 	"florin/server/internal/clock"
+	"florin/server/internal/database"
 	"florin/server/internal/ledger"
 	"florin/server/internal/notification"
 	"florin/server/internal/ratelimit"
 )
 
-const (
-	maxReceiptsPerHour = 60
-	renewalBatchSize   = 200
-)
+const maxReceiptsPerHour = 60
 
 // Service verifies receipts and follows their renewals.
 type Service struct {
@@ -43,18 +40,13 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt s
 // RenewSubscriptions asks the store about each renewing subscription whose last paid day has come.
 // The store's answer either extends the period or turns renewal off, which lets the plan lapse.
 func (s *Service) RenewSubscriptions(ctx context.Context) error {
-	var subscriptions []Subscription
-	var failures []error
-	err := s.DB.WithContext(ctx).Where("will_renew AND paid_through <= ?", clock.StartOfDay(s.Clock.Now())).
-		FindInBatches(&subscriptions, renewalBatchSize, func(*gorm.DB, int) error {
-			for _, subscription := range subscriptions {
-				if err := s.applyReceipt(ctx, subscription.UserID, subscription.Receipt); err != nil {
-					failures = append(failures, fmt.Errorf("renew subscription user_id=%s: %w", subscription.UserID, err))
-				}
-			}
-			return nil
-		}).Error
-	return errors.Join(append(failures, err)...)
+	due := s.DB.WithContext(ctx).Where("will_renew AND paid_through <= ?", clock.StartOfDay(s.Clock.Now()))
+	return database.ForEachRow(due, func(subscription *Subscription) error {
+		if err := s.applyReceipt(ctx, subscription.UserID, subscription.Receipt); err != nil {
+			return fmt.Errorf("renew subscription user_id=%s: %w", subscription.UserID, err)
+		}
+		return nil
+	})
 }
 
 func (s *Service) applyReceipt(ctx context.Context, userID uuid.UUID, receipt string) error {

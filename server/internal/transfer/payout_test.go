@@ -9,12 +9,14 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"florin/server/dev/simulator"
 	"florin/server/dev/testenv"
 	"florin/server/internal/httpapi/apigen"
 	"florin/server/internal/ledger"
 	"florin/server/internal/partner/partnergen"
+	"florin/server/internal/transfer"
 )
 
 func (f fixture) waitUntilCompleted(sent apigen.Transfer) {
@@ -107,6 +109,29 @@ func TestPayout_ReturnToClosedAccountBecomesPayable(t *testing.T) {
 	require.NoError(t, f.sendPayoutWebhook(sent.ID, "returned"))
 
 	assert.EqualValues(t, 40_00, f.GetAccount(f.sender.UserID).PayableMinor)
+}
+
+func TestApplyPayoutResult_ReturnDuringErasureDoesNotDeadlock(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, 40_00)
+	sent := f.SendTransfer(f.sender, f.newBankRequest(40_00))
+	f.AdvancePayout(sent.ID, simulator.PayoutsSucceed)
+	webhookErr := make(chan error, 1)
+
+	erasureErr := f.DB.Transaction(func(tx *gorm.DB) error {
+		_, err := ledger.LockAccount(tx, f.sender.UserID)
+		require.NoError(t, err)
+		go func() { webhookErr <- f.sendPayoutWebhook(sent.ID, "returned") }()
+		f.WaitUntil("the webhook waits for the account lock", func() (isWaiting bool) {
+			query := "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')"
+			require.NoError(t, f.DB.Raw(query).Scan(&isWaiting).Error)
+			return isWaiting
+		})
+		return transfer.EraseUserData(tx, f.sender.UserID)
+	})
+
+	require.NoError(t, erasureErr)
+	assert.NoError(t, <-webhookErr)
 }
 
 func TestApplyPayoutResult_SettlesOnceForDuplicateAndReorderedWebhooks(t *testing.T) {

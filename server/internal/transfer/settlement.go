@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"florin/server/internal/clock"
 	"florin/server/internal/database"
@@ -22,16 +21,18 @@ func (s *Service) ApplyPayoutResult(ctx context.Context, id uuid.UUID, status Pa
 	var transfer Transfer
 	var isApplied bool
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-			Take(&transfer, "id = ? AND submitted_at IS NOT NULL AND recipient_id IS NULL", id).Error
+		sender, err := lockPayoutSender(tx, id)
 		if err != nil {
-			return database.WrapLookupError(err, "payout", id)
+			return err
+		}
+		if transfer, err = Get(tx, sender.ID, id); err != nil {
+			return err
 		}
 		isApplied = transfer.Status == StatusSubmitted || (transfer.Status == StatusCompleted && status == PayoutReturned)
 		if !isApplied {
 			return nil
 		}
-		return applyResult(tx, &transfer, status, now)
+		return applyResult(tx, &transfer, sender, status, now)
 	})
 	if err == nil && isApplied {
 		s.publishChange(ctx, transfer)
@@ -39,11 +40,18 @@ func (s *Service) ApplyPayoutResult(ctx context.Context, id uuid.UUID, status Pa
 	return err
 }
 
-func applyResult(tx *gorm.DB, transfer *Transfer, status PayoutStatus, now time.Time) error {
-	sender, err := ledger.LockAccount(tx, transfer.AccountID)
-	if err != nil {
-		return err
+// lockPayoutSender takes the lock that serializes the results of a payout. Locking the transfer
+// first would deadlock with erasure, which updates transfers while it holds the account lock.
+func lockPayoutSender(tx *gorm.DB, id uuid.UUID) (*ledger.Account, error) {
+	var payout Transfer
+	if err := tx.Select("account_id").Take(&payout, "id = ? AND submitted_at IS NOT NULL AND recipient_id IS NULL", id).Error; err != nil {
+		return nil, database.WrapLookupError(err, "payout", id)
 	}
+	return ledger.LockAccount(tx, payout.AccountID)
+}
+
+func applyResult(tx *gorm.DB, transfer *Transfer, sender *ledger.Account, status PayoutStatus, now time.Time) error {
+	var err error
 	switch status {
 	case PayoutCompleted:
 		err = completePayout(tx, transfer, sender, now)

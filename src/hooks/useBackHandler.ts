@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's back button to `onBack`, ahead of the navigator, while the caller is mounted. */
-export function useBackHandler(onBack: () => void): void {
+/** Gives Android's back button to `onBack`, ahead of the navigator, while the caller is mounted and `isEnabled`. */
+export function useBackHandler(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +17,5 @@ export function useBackHandler(onBack: () => void): void {
       }
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

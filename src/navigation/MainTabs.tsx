@@ -61,6 +61,8 @@ export function MainTabs() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.caption, fontFamily: 'System' },

@@ -6,7 +6,6 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { Schema } from '../api/types';
 import type { AccountClosureRouteParams } from '../components/accountClosure/routes';
 import type { BudgetRouteParams } from '../components/budget/routes';
 import type { CardsRouteParams } from '../components/cards/routes';
@@ -25,7 +24,7 @@ import type { TransfersRouteParams } from '../components/transfers/routes';
 
 export type TabRouteParams = {
   Home: undefined;
-  Activity: { category?: Schema<'Category'>; month?: string } | undefined;
+  Activity: undefined;
   Cards: undefined;
   Settings: undefined;
 };

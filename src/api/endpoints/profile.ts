@@ -1,7 +1,7 @@
 import { api } from '../api';
 import type { Schema } from '../types';
 
-export const profileApi = api.injectEndpoints({
+const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
     listDevices: build.query<Schema<'DeviceList'>, void>({
       query: () => ({ path: '/devices' }),

@@ -1,7 +1,7 @@
 import { api } from '../api';
 import type { Schema } from '../types';
 
-export const settingsApi = api.injectEndpoints({
+const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getLimits: build.query<Schema<'Limits'>, void>({
       query: () => ({ path: '/limits' }),

@@ -1,7 +1,7 @@
 import { api } from '../api';
 import type { Schema } from '../types';
 
-export const transactionApi = api.injectEndpoints({
+const transactionApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTransaction: build.query<Schema<'Transaction'>, string>({
       query: (transactionId) => ({ path: `/transactions/${transactionId}` }),

@@ -14,24 +14,13 @@ import { ActivitySearchField } from './components/ActivitySearchField';
 import { type ChipFilter, FilterChips } from './components/FilterChips';
 import { TransactionList } from './components/TransactionList';
 
-export function ActivityScreen({
-  navigation,
-  route,
-}: TabScreenProps<'Activity'>) {
+export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const [direction, setDirection] = useState<ChipFilter['direction']>();
-  // Category and month are route params, so that other screens can open a filtered list.
-  const { category, month } = route.params ?? {};
-  const chipFilter = { direction, category, month };
+  const [chipFilter, setChipFilter] = useState<ChipFilter>({});
   const filter = { ...chipFilter, query: query || undefined };
-
-  function setChipFilter(next: ChipFilter) {
-    setDirection(next.direction);
-    navigation.setParams({ category: next.category, month: next.month });
-  }
 
   function clearFilter() {
     setQuery('');

@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   useRemoveBudgetLimitMutation,
   useSetBudgetLimitMutation,
 } from '../../api/endpoints/budget';
+import { useEnteredAmount } from '../../hooks/useEnteredAmount';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -36,13 +37,10 @@ export function BudgetLimitScreen({
   const [setLimit, saving] = useSetBudgetLimitMutation();
   const [removeLimit, removal] = useRemoveBudgetLimitMutation();
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
-  // The amount is a ref, so that a key press renders only the entry.
-  const amountMinorRef = useRef(0);
-  const [hasAmount, setHasAmount] = useState(false);
+  const { hasAmount, getAmountMinor, setAmountMinor } = useEnteredAmount();
 
   function changeAmount(amountMinor: number) {
-    amountMinorRef.current = amountMinor;
-    setHasAmount(amountMinor > 0);
+    setAmountMinor(amountMinor);
     if (saving.isError) {
       saving.reset();
     }
@@ -51,7 +49,7 @@ export function BudgetLimitScreen({
   async function saveBudget() {
     const { error } = await setLimit({
       scope,
-      amountMinor: amountMinorRef.current,
+      amountMinor: getAmountMinor(),
     });
     if (!error) {
       showToast(t('budget.saved'));

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetBudgetQuery } from '../../api/endpoints/budget';
 import type { Schema } from '../../api/types';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { ScreenProps } from '../../navigation/types';
 import { radii, sizes } from '../../theme';
 import { ErrorState, OfflineBanner, Screen, Skeleton } from '../common';
 import { PermissionBanner } from '../notifications';
@@ -44,7 +45,7 @@ function BudgetContent({ budget }: { budget: Budget }) {
   );
 }
 
-export function BudgetScreen() {
+export function BudgetScreen({ navigation }: ScreenProps<'Budget'>) {
   const { t } = useTranslation();
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const {
@@ -57,6 +58,11 @@ export function BudgetScreen() {
   const refreshProps = usePullToRefresh(refetch);
   const month = selectedMonth ?? lastBudget?.month;
   const hasFailed = error !== undefined && !isFetching;
+
+  // From iOS 26, a swipe anywhere goes back, which would take the chart's drag.
+  useLayoutEffect(() => {
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
 
   return (
     <Screen title={t('budget.title')} {...refreshProps}>

@@ -1,9 +1,9 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshCards, useListCardsQuery } from '../../api/endpoints/cards';
 import { isApiError } from '../../api/errors';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -12,19 +12,16 @@ import { useAppDispatch } from '../../store/hooks';
 import {
   Button,
   OfflineBanner,
-  ResultView,
+  ResultScreen,
   Screen,
   TextField,
 } from '../common';
 import { CardPreview } from './components/CardPreview';
 import { PinEntry } from './components/PinEntry';
 
-export function ActivateCardScreen({
-  navigation,
-  route,
-}: ScreenProps<'ActivateCard'>) {
+export function ActivateCardScreen({ route }: ScreenProps<'ActivateCard'>) {
   const { t } = useTranslation();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const dispatch = useAppDispatch();
   const { sendConfirmed } = useConfirmation();
   const { cardId } = route.params;
@@ -33,20 +30,20 @@ export function ActivateCardScreen({
   const remainingAttempts = card?.delivery?.remainingActivationAttempts;
   const [step, setStep] = useState<'digits' | 'pin' | 'done'>('digits');
   const [last4, setLast4] = useState('');
-  const [digitsProblem, setDigitsProblem] = useState<'length' | 'mismatch'>();
+  const [digitsError, setDigitsError] = useState<'length' | 'mismatch'>();
 
   function submitDigits() {
     if (last4.length === 4) {
       setStep('pin');
     } else {
-      setDigitsProblem('length');
+      setDigitsError('length');
     }
   }
 
   function changeDigits(text: string) {
     // Keeps the last four digits of a pasted full number.
     setLast4(text.replace(/\D/g, '').slice(-4));
-    setDigitsProblem(undefined);
+    setDigitsError(undefined);
   }
 
   async function submitPin(pin: string) {
@@ -66,36 +63,31 @@ export function ActivateCardScreen({
     } catch (error) {
       await dispatch(refreshCards());
       if (!isApiError(error) || error.code !== 'card_digits_mismatch') {
-        return getErrorText(error);
+        return describeError(error);
       }
-      setDigitsProblem('mismatch');
+      setDigitsError('mismatch');
       setStep('digits');
     }
     return undefined;
   }
 
   // After a lost reply, the card list shows whether the activation went through.
-  const isActive = step === 'done' || card?.status === 'active';
-  if (isActive || remainingAttempts === 0) {
+  if (step === 'done' || card?.status === 'active') {
     return (
-      <Screen
-        leading="none"
-        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
-      >
-        {isActive ? (
-          <ResultView
-            status="success"
-            title={t('cards.activation.successTitle')}
-            description={t('cards.activation.successDescription')}
-          />
-        ) : (
-          <ResultView
-            status="failure"
-            title={t('cards.activation.lockedTitle')}
-            description={t('errors.card_activation_locked')}
-          />
-        )}
-      </Screen>
+      <ResultScreen
+        status="success"
+        title={t('cards.activation.successTitle')}
+        description={t('cards.activation.successDescription')}
+      />
+    );
+  }
+  if (remainingAttempts === 0) {
+    return (
+      <ResultScreen
+        status="failure"
+        title={t('cards.activation.lockedTitle')}
+        description={t('errors.card_activation_locked')}
+      />
     );
   }
 
@@ -103,7 +95,7 @@ export function ActivateCardScreen({
     return <PinStep onSubmit={submitPin} onBack={() => setStep('digits')} />;
   }
 
-  const problemTexts = {
+  const errorMessages = {
     length: t('cards.activation.digitsLength'),
     mismatch: t('cards.activation.mismatch', { count: remainingAttempts }),
   };
@@ -122,7 +114,7 @@ export function ActivateCardScreen({
         prefix="•••• •••• ••••"
         value={last4}
         onChangeText={changeDigits}
-        error={digitsProblem && problemTexts[digitsProblem]}
+        error={digitsError && errorMessages[digitsError]}
         keyboardType="number-pad"
         autoComplete="off"
         autoFocus
@@ -141,7 +133,7 @@ interface PinStepProps {
 function PinStep({ onSubmit, onBack }: PinStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  useBackHandler(onBack);
+  usePreventRemove(true, onBack);
 
   return (
     <Screen

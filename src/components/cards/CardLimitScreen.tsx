@@ -8,6 +8,7 @@ import {
 } from '../../api/endpoints/cards';
 import type { Schema } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useEnteredAmount } from '../../hooks/useEnteredAmount';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -56,11 +57,12 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
   const format = useFormat();
   const navigation = useNavigation();
   const showToast = useToast();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const isOffline = useIsOffline();
   const { sendConfirmed } = useConfirmation();
   const [restrictCard] = useRestrictCardMutation();
-  const [limitMinor, setLimitMinor] = useState(0);
+  const { hasAmount, getAmountMinor, setAmountMinor } = useEnteredAmount();
+  const [isBelowSpent, setIsBelowSpent] = useState(false);
   const [errorText, setErrorText] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
   const { currency, minimumLimitMinor, maximumLimitMinor } = cardList;
@@ -70,7 +72,7 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
   }
 
   /** Resolves to false when the member cancels the confirmation. */
-  async function sendLimit() {
+  async function sendLimit(limitMinor: number) {
     const change = { limitMonthlyMinor: limitMinor };
     if (limitMinor <= card.limitMonthlyMinor) {
       await restrictCard({ cardId: card.id, change }).unwrap();
@@ -87,6 +89,7 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
   }
 
   async function handleSave() {
+    const limitMinor = getAmountMinor();
     if (limitMinor < minimumLimitMinor || limitMinor > maximumLimitMinor) {
       setErrorText(
         t('cards.limit.range', {
@@ -98,23 +101,22 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
     }
     setIsSaving(true);
     try {
-      if (await sendLimit()) {
+      if (await sendLimit(limitMinor)) {
         showToast(t('cards.toasts.limit', { limit: formatAmount(limitMinor) }));
         navigation.goBack();
       }
     } catch (error) {
-      setErrorText(getErrorText(error));
+      setErrorText(describeError(error));
     } finally {
       setIsSaving(false);
     }
   }
 
   function handleChange(amountMinor: number) {
-    setLimitMinor(amountMinor);
+    setAmountMinor(amountMinor);
+    setIsBelowSpent(amountMinor > 0 && amountMinor <= card.spentThisMonthMinor);
     setErrorText(undefined);
   }
-
-  const isBelowSpent = limitMinor > 0 && limitMinor <= card.spentThisMonthMinor;
 
   return (
     <Screen
@@ -124,7 +126,7 @@ function CardLimitForm({ card, cardList }: CardLimitFormProps) {
           label={t('cards.limit.save')}
           onPress={handleSave}
           busy={isSaving}
-          disabled={isOffline || limitMinor === 0}
+          disabled={isOffline || !hasAmount}
         />
       }
     >

@@ -13,7 +13,7 @@ export function ChangeCardPinScreen({
 }: ScreenProps<'ChangeCardPin'>) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const isOffline = useIsOffline();
   const { sendConfirmed } = useConfirmation();
 
@@ -32,7 +32,7 @@ export function ChangeCardPinScreen({
         navigation.goBack();
       }
     } catch (error) {
-      return getErrorText(error);
+      return describeError(error);
     }
     return undefined;
   }

@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { Button, OfflineBanner, Screen } from '../common';
-import { AddressFields } from '../onboarding/components/AddressFields';
+import { AddressFields } from '../forms';
 
 export function OrderCardAddressScreen({
   navigation,

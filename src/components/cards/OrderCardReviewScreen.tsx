@@ -10,6 +10,7 @@ import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
+import { formatAddress } from '../../utils/address';
 import { createUuid } from '../../utils/createUuid';
 import {
   Banner,
@@ -19,14 +20,13 @@ import {
   ErrorState,
   OfflineBanner,
   Panel,
-  ResultView,
+  ResultScreen,
   Screen,
   SkeletonRows,
 } from '../common';
 import { findCardByType } from './cardRules';
 import { CardPreview } from './components/CardPreview';
 import { OrderErrorBanner } from './components/OrderErrorBanner';
-import { formatDeliveryAddress } from './formatCard';
 
 export function OrderCardReviewScreen({
   navigation,
@@ -74,23 +74,14 @@ export function OrderCardReviewScreen({
     ?.delivery;
   if (delivery) {
     return (
-      <Screen
-        leading="none"
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.popToTop()}
-          />
-        }
-      >
-        <ResultView
-          status="success"
-          title={t('cards.order.successTitle')}
-          description={t('cards.order.successDescription', {
-            date: format.date(delivery.expectedBy),
-          })}
-        />
-      </Screen>
+      <ResultScreen
+        status="success"
+        title={t('cards.order.successTitle')}
+        description={t('cards.order.successDescription', {
+          date: format.date(delivery.expectedBy),
+        })}
+        onDone={() => navigation.popToTop()}
+      />
     );
   }
 
@@ -150,7 +141,7 @@ export function OrderCardReviewScreen({
       <Panel>
         <DetailRow
           label={t('cards.order.deliverTo')}
-          value={formatDeliveryAddress(address)}
+          value={formatAddress(address)}
         />
         <DetailRow
           label={t('cards.order.validity')}

@@ -10,12 +10,3 @@ export function formatCardName(
   const typeName = t(`cards.types.${type}`);
   return last4 ? `${typeName} •••• ${last4}` : typeName;
 }
-
-export function formatDeliveryAddress({
-  line1,
-  line2,
-  postalCode,
-  city,
-}: Schema<'HomeAddress'>): string {
-  return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join('\n');
-}

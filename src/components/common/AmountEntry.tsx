@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFittedTextStyle } from '../../hooks/useFittedTextStyle';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, spacing } from '../../theme';
@@ -31,16 +32,14 @@ function TypedAmount({ text, amountMinor, currency }: TypedAmountProps) {
     currency,
     useLanguage()
   );
-  const fittedStyle = useFittedTextStyle(
-    prefix + integer + fraction + suffix,
-    'entry'
-  );
+  const amountText = prefix + integer + fraction + suffix;
+  const fittedStyle = useFittedTextStyle(amountText, 'entry');
+  useAnnouncement(text === '' ? undefined : amountText);
   const typedFractionLength = text.includes('.')
     ? text.length - text.indexOf('.')
     : 0;
   return (
     <AppText
-      aria-live="polite"
       variant="entry"
       color={text === '' ? 'textDisabled' : 'textPrimary'}
       align="center"
@@ -58,8 +57,10 @@ interface AmountEntryProps {
   currency: string;
   /** Digits with either decimal separator, as `formatAmountInput` returns them. */
   initialText?: string;
-  /** Receives 0 while nothing is typed. */
+  /** Receives 0 while nothing is typed or `validate` refuses the amount. */
   onChange: (amountMinor: number) => void;
+  /** Returns the message for an amount that is not accepted. */
+  validate?: (amountMinor: number) => string | undefined;
   /** Replaces the badge. */
   error?: string;
   caption?: string;
@@ -73,6 +74,7 @@ export function AmountEntry({
   currency,
   initialText = '',
   onChange,
+  validate,
   error,
   caption,
   badge,
@@ -83,10 +85,14 @@ export function AmountEntry({
   const [text, setText] = useState(initialText.replace(',', '.'));
   const amountMinor = parseAmountInput(text).amountMinor ?? 0;
 
+  const validationError = validate?.(amountMinor);
+  const acceptedMinor = validationError ? 0 : amountMinor;
+  const errorMessage = error ?? validationError;
+
   const reportAmount = useEffectEvent(onChange);
   useEffect(() => {
-    reportAmount(amountMinor);
-  }, [amountMinor]);
+    reportAmount(acceptedMinor);
+  }, [acceptedMinor]);
 
   const appendKey = useCallback(
     (key: string) => setText((current) => appendAmountKey(current, key)),
@@ -119,7 +125,11 @@ export function AmountEntry({
           </AppText>
         ) : null}
         <View style={styles.status}>
-          {error ? <FieldError message={error} centered /> : badge}
+          {errorMessage ? (
+            <FieldError message={errorMessage} centered />
+          ) : (
+            badge
+          )}
         </View>
       </View>
       {accessory}

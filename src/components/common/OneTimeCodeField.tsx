@@ -53,7 +53,7 @@ export function OneTimeCodeField({
           keyboardType="number-pad"
           keyboardAppearance="dark"
           autoComplete="one-time-code"
-          caretHidden
+          // `caretHidden` would disable Android's long-press Paste.
           selectionColor={colors.transparent}
           {...inputProps}
           value={value}

@@ -66,7 +66,7 @@ function StatusMark({
   );
 }
 
-interface ResultViewProps {
+export interface ResultViewProps {
   status: ResultStatus;
   /** A formatted amount. */
   amount?: string;

@@ -1,11 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -14,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useIsContentCovered } from '../../hooks/useIsContentCovered';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -38,22 +37,6 @@ interface SheetFrameProps {
   isOpen: boolean;
   isTopmost: boolean;
   onExited: (id: string) => void;
-}
-
-function useAndroidBack(isEnabled: boolean, onBack: () => void) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
 }
 
 export function SheetFrame({
@@ -82,7 +65,7 @@ export function SheetFrame({
     onDismiss: onClose,
     onExited: reportExit,
   });
-  useAndroidBack(isActive, onClose);
+  useBackHandler(onClose, isActive);
   useAnnouncement(isActive ? title : undefined);
 
   return (

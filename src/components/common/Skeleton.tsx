@@ -43,9 +43,11 @@ export function Skeleton({
         duration: durationsMs.long,
         useNativeDriver: true,
       });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
+    const animation = Animated.loop(
+      Animated.sequence([fadeTo(0.5), fadeTo(1)])
+    );
+    animation.start();
+    return () => animation.stop();
   }, [opacity, reduceMotion]);
 
   return (

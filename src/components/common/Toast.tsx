@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services';
 import { colors, durationsMs, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -29,7 +30,15 @@ interface ToastProps {
 export function Toast({ content, onExited }: ToastProps) {
   const insets = useSafeAreaInsets();
   const opacity = useAnimatedValue(0);
+  const { haptics } = useServices();
   const { color, icon } = TONE_STYLES[content.tone];
+
+  useEffect(() => {
+    const { haptic } = TONE_STYLES[content.tone];
+    if (haptic) {
+      haptics.trigger(haptic);
+    }
+  }, [content, haptics]);
 
   useEffect(() => {
     const fadeTo = (toValue: number) =>

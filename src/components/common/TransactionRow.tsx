@@ -27,14 +27,14 @@ interface TransactionRowProps {
 function describeTransaction(
   t: TFunction,
   transaction: Transaction,
-  when: string
+  timeText: string
 ): string {
   const { status, kind, counterparty, note, category } = transaction;
   if (status === 'completed') {
     const detail = kind === 'topup' ? counterparty : note;
-    return `${detail || t(`common.categories.${category}`)} · ${when}`;
+    return `${detail || t(`common.categories.${category}`)} · ${timeText}`;
   }
-  return `${translateStatus(t, transaction)} · ${translateFailureReason(t, transaction) ?? when}`;
+  return `${translateStatus(t, transaction)} · ${translateFailureReason(t, transaction) ?? timeText}`;
 }
 
 export const TransactionRow = memo(function TransactionRowView({

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Banknote from 'lucide-react-native/icons/banknote';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -39,3 +40,22 @@ export const CATEGORY_STYLES: Record<
 
 /** In display order. */
 export const CATEGORIES = Object.keys(CATEGORY_STYLES) as Category[];
+
+export const SPENDING_CATEGORIES = CATEGORIES.filter(
+  (category) => category !== 'income'
+);
+
+/** Returns `categories` as the options of an `OptionSheet`. */
+export function buildCategoryOptions<Value extends Category>(
+  t: TFunction,
+  categories: readonly Value[]
+) {
+  return categories.map((value) => {
+    const category: Category = value;
+    return {
+      value,
+      label: t(`common.categories.${category}`),
+      ...CATEGORY_STYLES[category],
+    };
+  });
+}

@@ -5,7 +5,12 @@ export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';
-export { CATEGORIES, CATEGORY_STYLES } from './categories';
+export {
+  buildCategoryOptions,
+  CATEGORIES,
+  CATEGORY_STYLES,
+  SPENDING_CATEGORIES,
+} from './categories';
 export { Chip } from './Chip';
 export { CodeDots } from './CodeDots';
 export { ConfirmSheet } from './ConfirmSheet';
@@ -23,6 +28,7 @@ export {
 } from './FormFields';
 export { Glow } from './Glow';
 export { Hero } from './Hero';
+export { HeroSkeleton } from './HeroSkeleton';
 export { Icon, type IconComponent } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
@@ -45,6 +51,7 @@ export { PhoneField } from './PhoneField';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
+export { ResultScreen } from './ResultScreen';
 export { type ResultStatus, ResultView } from './ResultView';
 export { Row } from './Row';
 export { Screen } from './Screen';
@@ -65,4 +72,5 @@ export {
 } from './transactionDisplay';
 export { TransactionIcon } from './TransactionIcon';
 export { TransactionRow } from './TransactionRow';
+export { useOpenLink } from './useOpenLink';
 export { useCopy, useToast } from './useToast';

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import type { HapticEffect } from '../../services';
 import type { ColorName } from '../../theme';
 import type { IconComponent } from './Icon';
 
@@ -10,10 +11,10 @@ export type Tone = 'info' | 'success' | 'warning' | 'danger';
 
 export const TONE_STYLES: Record<
   Tone,
-  { color: ColorName; icon: IconComponent }
+  { color: ColorName; icon: IconComponent; haptic?: HapticEffect }
 > = {
   info: { color: 'accent', icon: Info },
-  success: { color: 'positive', icon: CircleCheck },
+  success: { color: 'positive', icon: CircleCheck, haptic: 'success' },
   warning: { color: 'warning', icon: TriangleAlert },
-  danger: { color: 'danger', icon: CircleAlert },
+  danger: { color: 'danger', icon: CircleAlert, haptic: 'error' },
 };

@@ -12,14 +12,13 @@ export function useToast(): Overlay['showToast'] {
 /** Returns a function that copies text to the clipboard and confirms it. */
 export function useCopy(): (text: string) => void {
   const { t } = useTranslation();
-  const { clipboard, haptics } = useServices();
+  const { clipboard } = useServices();
   const showToast = useToast();
   return useCallback(
     (text) => {
       clipboard.copyText(text);
-      haptics.trigger('selection');
       showToast(t('common.copied'));
     },
-    [clipboard, haptics, showToast, t]
+    [clipboard, showToast, t]
   );
 }

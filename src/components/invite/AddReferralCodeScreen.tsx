@@ -10,20 +10,17 @@ import type { Schema } from '../../api/types';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useValidators } from '../../hooks/useValidators';
-import type { ScreenProps } from '../../navigation/types';
 import {
   Button,
   FormTextField,
   OfflineBanner,
-  ResultView,
+  ResultScreen,
   Screen,
 } from '../common';
 
 const MAX_CODE_LENGTH = 32;
 
-export function AddReferralCodeScreen({
-  navigation,
-}: ScreenProps<'AddReferralCode'>) {
+export function AddReferralCodeScreen() {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const { requiredText } = useValidators();
@@ -33,22 +30,12 @@ export function AddReferralCodeScreen({
 
   if (isSuccess || overview?.hasInviter) {
     return (
-      <Screen
-        leading="none"
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        }
-      >
-        <ResultView
-          status="success"
-          icon={Gift}
-          title={t('invite.addCode.addedTitle')}
-          description={t('invite.addCode.addedDescription')}
-        />
-      </Screen>
+      <ResultScreen
+        status="success"
+        icon={Gift}
+        title={t('invite.addCode.addedTitle')}
+        description={t('invite.addCode.addedDescription')}
+      />
     );
   }
 

@@ -10,6 +10,7 @@ import {
   Button,
   ErrorState,
   Hero,
+  HeroSkeleton,
   OfflineBanner,
   Panel,
   Screen,
@@ -18,7 +19,6 @@ import {
   SkeletonRows,
   useToast,
 } from '../common';
-import { HeroSkeleton } from '../common/HeroSkeleton';
 import { InviteSteps } from './components/InviteSteps';
 import { ReferralCode } from './components/ReferralCode';
 import { ReferralRow } from './components/ReferralRow';

@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
 import type { Photo } from '../../services';
-import { ADDRESS_FIELD_NAMES } from './components/AddressFields';
+import { ADDRESS_FIELD_NAMES } from '../forms';
 import { AddressStep } from './components/AddressStep';
 import { DocumentStep } from './components/DocumentStep';
 import { NameStep } from './components/NameStep';

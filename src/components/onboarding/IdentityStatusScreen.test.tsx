@@ -62,6 +62,22 @@ describe('IdentityStatusScreen', () => {
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
+  it('says so when the phone has no mail app for support', async () => {
+    const { services } = await renderStatus({
+      kycStatus: 'rejected',
+      kycAttemptsLeft: 0,
+    });
+    jest
+      .spyOn(services.links, 'openUrl')
+      .mockRejectedValue(new Error('no handler for mailto'));
+
+    await pressButton('Contact support');
+
+    expect(
+      screen.getByText('No app on this phone can open this link.')
+    ).toBeOnTheScreen();
+  });
+
   it('lets a prospect sign out', async () => {
     await renderStatus({ kycStatus: 'pending' });
     await screen.findByText('Checking your identity');

@@ -1,13 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { Form } from 'react-final-form';
-
 import type { Schema } from '../../api/types';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useDeviceIdentity } from '../../hooks/useDeviceIdentity';
-import { useSubmitErrors } from '../../hooks/useSubmitErrors';
+import { VerifiedForm } from '../verification';
 import { CredentialsStep } from './components/CredentialsStep';
-import { OtpScreen } from './components/OtpScreen';
 import { useCompleteSignIn } from './hooks/useCompleteSignIn';
 
 interface SignInValues {
@@ -18,42 +13,28 @@ interface SignInValues {
 export function SignInScreen() {
   const client = useApiClient();
   const getDeviceIdentity = useDeviceIdentity();
-  const buildSubmitErrors = useSubmitErrors();
   const completeSignIn = useCompleteSignIn();
-  const [verification, setVerification] = useState<Schema<'Verification'>>();
 
-  const restart = () => setVerification(undefined);
-  usePreventRemove(verification !== undefined, restart);
-
-  async function signIn({ email, password }: SignInValues) {
-    try {
-      const body: Schema<'SignInRequest'> = {
-        ...(await getDeviceIdentity()),
-        email: email.trim(),
-        password,
-      };
-      setVerification(
-        await client.send({ method: 'POST', path: '/signin', body })
-      );
-      return undefined;
-    } catch (error) {
-      return buildSubmitErrors(error, ['email', 'password']);
-    }
+  async function startSignIn({ email, password }: SignInValues) {
+    const body: Schema<'SignInRequest'> = {
+      ...(await getDeviceIdentity()),
+      email: email.trim(),
+      password,
+    };
+    return client.send<Schema<'Verification'>>({
+      method: 'POST',
+      path: '/signin',
+      body,
+    });
   }
 
   return (
-    <Form onSubmit={signIn} subscription={{}}>
-      {() =>
-        verification ? (
-          <OtpScreen
-            verification={verification}
-            onComplete={completeSignIn}
-            onRestart={restart}
-          />
-        ) : (
-          <CredentialsStep />
-        )
-      }
-    </Form>
+    <VerifiedForm
+      fieldNames={['email', 'password']}
+      onSubmit={startSignIn}
+      onComplete={completeSignIn}
+    >
+      <CredentialsStep />
+    </VerifiedForm>
   );
 }

@@ -9,8 +9,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useSubmitErrors } from '../../hooks/useSubmitErrors';
 import type { ScreenProps } from '../../navigation/types';
 import { normalizePhone } from '../../utils/phone';
+import { OtpScreen } from '../verification';
 import { CountryStep } from './components/CountryStep';
-import { OtpScreen } from './components/OtpScreen';
 import {
   SignUpDetailsStep,
   type SignUpValues,

@@ -8,11 +8,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSubmitErrors } from '../../hooks/useSubmitErrors';
 import type { ScreenProps } from '../../navigation/types';
 import { OfflineBanner, Screen, useToast } from '../common';
-import {
-  ADDRESS_FIELD_NAMES,
-  AddressFields,
-} from '../onboarding/components/AddressFields';
-import { SubmitButton } from '../onboarding/components/SubmitButton';
+import { ADDRESS_FIELD_NAMES, AddressFields, SubmitButton } from '../forms';
 
 export function ChangeAddressScreen({
   navigation,

@@ -6,8 +6,8 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import { normalizePhone } from '../../utils/phone';
-import { VerifiedForm } from '../onboarding/components/VerifiedForm';
-import { ChangeResult } from './components/ChangeResult';
+import { ResultScreen } from '../common';
+import { VerifiedForm } from '../verification';
 import { ContactStep } from './components/ContactStep';
 
 interface ContactValues {
@@ -25,7 +25,8 @@ export function ChangeContactScreen({ route }: ScreenProps<'ChangeContact'>) {
 
   if (isChanged) {
     return (
-      <ChangeResult
+      <ResultScreen
+        status="success"
         title={t(`profile.${contactType}.changed`)}
         description={t(`profile.${contactType}.changedDetail`)}
       />

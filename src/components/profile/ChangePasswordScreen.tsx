@@ -10,13 +10,11 @@ import {
   AppText,
   FormPasswordField,
   OfflineBanner,
+  ResultScreen,
   Screen,
   Spacer,
 } from '../common';
-import { SubmitButton } from '../onboarding/components/SubmitButton';
-import { useFieldChain } from '../onboarding/hooks/useFieldChain';
-import { ChangeResult } from './components/ChangeResult';
-import { NewPasswordField } from './components/NewPasswordField';
+import { NewPasswordField, SubmitButton, useFieldChain } from '../forms';
 
 const FIELD_NAMES = ['currentPassword', 'newPassword'] as const;
 
@@ -69,7 +67,8 @@ export function ChangePasswordScreen() {
   }
 
   return isChanged ? (
-    <ChangeResult
+    <ResultScreen
+      status="success"
       title={t('profile.password.changed')}
       description={t('profile.password.changedDetail')}
     />

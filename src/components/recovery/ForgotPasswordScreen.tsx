@@ -5,10 +5,8 @@ import type { Schema } from '../../api/types';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useLanguage } from '../../hooks/useLanguage';
 import { OfflineBanner, Screen, Spacer } from '../common';
-import { EmailField } from '../onboarding/components/EmailField';
-import { SubmitButton } from '../onboarding/components/SubmitButton';
-import { VerifiedForm } from '../onboarding/components/VerifiedForm';
-import { useFieldChain } from '../onboarding/hooks/useFieldChain';
+import { EmailField, SubmitButton, useFieldChain } from '../forms';
+import { VerifiedForm } from '../verification';
 import { NewPasswordForm } from './components/NewPasswordForm';
 import { SupportContact } from './components/SupportContact';
 

@@ -13,9 +13,9 @@ import {
   Screen,
   SectionHeader,
   SkeletonRows,
+  useOpenLink,
 } from '../common';
 import { HelpTopic } from './components/HelpTopic';
-import { useOpenLink } from './hooks/useOpenLink';
 
 const TOPICS = [
   'unknownPayment',

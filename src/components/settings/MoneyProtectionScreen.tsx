@@ -7,9 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGetServiceInfoQuery } from '../../api/endpoints/account';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { AppText, Button, Hero, ListRow, Panel, Screen } from '../common';
-import { useOpenLink } from './hooks/useOpenLink';
+import { useAccountCurrency } from '../../hooks/useAccountCurrency';
+import {
+  AppText,
+  Button,
+  Hero,
+  ListRow,
+  Panel,
+  Screen,
+  useOpenLink,
+} from '../common';
 
 const FACTS = [
   { name: 'separate', icon: Vault, color: 'positive' },
@@ -21,7 +28,7 @@ export function MoneyProtectionScreen() {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { data: serviceInfo } = useGetServiceInfoQuery();
-  const currency = useCurrentUser().user?.currency ?? 'EUR';
+  const currency = useAccountCurrency();
   const jurisdiction = {
     region: t(`settings.protection.regions.${currency}`),
     scheme: t(`settings.protection.schemes.${currency}`),

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   openRoute,
+  pressButton,
   renderApp,
   restartApp,
   TestServerTimeout,
@@ -97,6 +98,22 @@ describe('a debit card top-up', () => {
 
     expect(await screen.findByText('Added to your account')).toBeOnTheScreen();
     expect(server.getRequests('post', '/top-ups')).toHaveLength(1);
+  });
+
+  it('starts no other top-up while one has no result', async () => {
+    const { server } = await openCardForm();
+    server.on('post', '/top-ups', dropReply);
+    server.on('get', '/top-ups/{idempotencyKey}', dropReply);
+    await payWithCard(TEST_DEBIT_CARDS.succeeding);
+    await pressButton('Done');
+
+    await openRoute('TopUp');
+    await screen.findByText(
+      'Check what happened to your €50.00 top-up before you add more.'
+    );
+    await pressButton('5');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
   it('does not show an acknowledged result again after a restart', async () => {

@@ -32,7 +32,7 @@ export function TopUpResultScreen({
   const { idempotencyKey, amountMinor, currency } = route.params;
   const { outcome, transactionId } = useTopUpOutcome(idempotencyKey);
   const status = RESULT_STATUSES[outcome];
-  const finish = () => navigation.popTo('Tabs');
+  const returnToTabs = () => navigation.popTo('Tabs');
 
   // An attempt stays saved until the user leaves with an answer from the server.
   useEffect(
@@ -65,11 +65,15 @@ export function TopUpResultScreen({
           )}
           onPress={retryTopUp}
         />
-        <Button label={t('common.close')} variant="text" onPress={finish} />
+        <Button
+          label={t('common.close')}
+          variant="text"
+          onPress={returnToTabs}
+        />
       </>
     ) : (
       <>
-        <Button label={t('common.done')} onPress={finish} />
+        <Button label={t('common.done')} onPress={returnToTabs} />
         {transactionId ? (
           <Button
             label={t('topUp.result.viewDetails')}

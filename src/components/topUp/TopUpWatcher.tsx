@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useSavedAttempt } from './hooks/useSavedAttempt';
 
-const ROUTES_OF_AN_ATTEMPT = ['DebitCard', 'TopUpResult'];
+const ATTEMPT_ROUTE_NAMES = ['DebitCard', 'TopUpResult'];
 
 /** Shows the outcome of a top-up that a restart interrupted. */
 export function TopUpWatcher() {
@@ -13,7 +13,7 @@ export function TopUpWatcher() {
     savedAttempt.load().then((attempt) => {
       const isOpen = navigationRef
         .getRootState()
-        ?.routes.some(({ name }) => ROUTES_OF_AN_ATTEMPT.includes(name));
+        ?.routes.some(({ name }) => ATTEMPT_ROUTE_NAMES.includes(name));
       if (attempt && !isOpen) {
         navigationRef.navigate('TopUpResult', attempt);
       }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../api/types';
+import { useAccountCurrency } from '../../hooks/useAccountCurrency';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { Button, OfflineBanner, Screen, useToast } from '../common';
 import { BANK_LOCATIONS } from './accountFormats';
 import { BeneficiaryForm } from './components/BeneficiaryForm';
-import { useAccountCurrency } from './hooks/useAccountCurrency';
 import { createBankPayee } from './payees';
 
 export function AddBeneficiaryScreen({

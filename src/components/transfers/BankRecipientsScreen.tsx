@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountCurrency } from '../../hooks/useAccountCurrency';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -11,7 +12,6 @@ import {
   SectionHeader,
 } from '../common';
 import { BeneficiaryList } from './components/BeneficiaryList';
-import { useAccountCurrency } from './hooks/useAccountCurrency';
 import { createBankPayee } from './payees';
 import { TRANSFER_TYPE_STYLES } from './transferTypes';
 

@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetLimitsQuery } from '../../api/endpoints/settings';
 import type { Schema } from '../../api/types';
+import { useAccountCurrency } from '../../hooks/useAccountCurrency';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import type { ScreenProps } from '../../navigation/types';
 import { Banner, ListRow, OfflineBanner, Panel, Screen } from '../common';
 import { RecentPayees } from './components/RecentPayees';
 import { UnresolvedTransferBanner } from './components/UnresolvedTransferBanner';
-import { useAccountCurrency } from './hooks/useAccountCurrency';
-import { useUnresolvedDraft } from './hooks/useUnresolvedDraft';
+import { useUnresolvedTransferStore } from './hooks/useUnresolvedTransferStore';
 import { TRANSFER_TYPE_STYLES } from './transferTypes';
 
 const CHOICES = [
@@ -24,7 +25,7 @@ export function SendHubScreen({ navigation }: ScreenProps<'SendHub'>) {
   const { t } = useTranslation();
   const { home } = useHome();
   const isOffline = useIsOffline();
-  const unresolvedDraft = useUnresolvedDraft();
+  const unresolvedDraft = useStoredValue(useUnresolvedTransferStore());
   const subtitles = useChoiceSubtitles();
   const isFrozen = home?.account.status === 'frozen';
   const isDisabled = isOffline || isFrozen;

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEnteredAmount } from '../../hooks/useEnteredAmount';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
@@ -24,9 +25,7 @@ export function TransferAmountScreen({ route }: ScreenProps<'TransferAmount'>) {
   const describeError = useErrorMessage();
   const isOffline = useIsOffline();
   const { home } = useHome();
-  // A ref, so that a key press renders only the amount.
-  const amountMinorRef = useRef(0);
-  const [hasAmount, setHasAmount] = useState(false);
+  const { hasAmount, getAmountMinor, setAmountMinor } = useEnteredAmount();
   const [note, setNote] = useState(prefill?.note ?? '');
   const { openReview, isCreating, error, clearError } = useDraftCreation();
   const nameCheck = useNameCheck((beneficiary, outcome) =>
@@ -34,7 +33,7 @@ export function TransferAmountScreen({ route }: ScreenProps<'TransferAmount'>) {
       {
         type: 'bank',
         beneficiaryId: beneficiary.id,
-        amountMinor: amountMinorRef.current,
+        amountMinor: getAmountMinor(),
         note,
       },
       outcome
@@ -49,7 +48,7 @@ export function TransferAmountScreen({ route }: ScreenProps<'TransferAmount'>) {
       openReview({
         type: 'member',
         recipientUserId,
-        amountMinor: amountMinorRef.current,
+        amountMinor: getAmountMinor(),
         note,
       });
     }
@@ -78,8 +77,7 @@ export function TransferAmountScreen({ route }: ScreenProps<'TransferAmount'>) {
             : undefined
         }
         onChange={(enteredMinor) => {
-          amountMinorRef.current = enteredMinor;
-          setHasAmount(enteredMinor > 0);
+          setAmountMinor(enteredMinor);
           clearError();
         }}
         error={

@@ -8,13 +8,14 @@ import { useHasExpired } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import type { ScreenProps } from '../../navigation/types';
 import { Banner, Button, OfflineBanner, Screen } from '../common';
 import { RateHold } from './components/RateHold';
 import { ReviewSummary } from './components/ReviewSummary';
 import { UnresolvedTransferBanner } from './components/UnresolvedTransferBanner';
 import { useTransferSubmission } from './hooks/useTransferSubmission';
-import { useUnresolvedDraft } from './hooks/useUnresolvedDraft';
+import { useUnresolvedTransferStore } from './hooks/useUnresolvedTransferStore';
 
 export function TransferReviewScreen({
   navigation,
@@ -25,10 +26,10 @@ export function TransferReviewScreen({
   const format = useFormat();
   const describeError = useErrorMessage();
   const isOffline = useIsOffline();
-  const unresolvedDraft = useUnresolvedDraft();
+  const unresolvedDraft = useStoredValue(useUnresolvedTransferStore());
   const [createDraft, renewal] = useCreateTransferDraftMutation();
   const [refusal, setRefusal] = useState<ApiError>();
-  const hasQuoteLapsed = useHasExpired(draft.quoteExpiresAt);
+  const hasQuoteExpired = useHasExpired(draft.quoteExpiresAt);
 
   const renewDraft = async () => {
     const { data } = await createDraft(request);
@@ -37,7 +38,7 @@ export function TransferReviewScreen({
     }
   };
 
-  const { submit, isSubmitting, biometricIcon } = useTransferSubmission(
+  const { submitTransfer, isSubmitting, biometricIcon } = useTransferSubmission(
     draft,
     (error) => {
       setRefusal(error);
@@ -47,12 +48,12 @@ export function TransferReviewScreen({
     }
   );
 
-  const confirm = (useCode: boolean) => {
+  const confirmTransfer = (useCode: boolean) => {
     setRefusal(undefined);
-    submit({ useCode });
+    submitTransfer({ useCode });
   };
 
-  const isExpired = hasQuoteLapsed || refusal?.code === 'quote_expired';
+  const isExpired = hasQuoteExpired || refusal?.code === 'quote_expired';
   const needsRenewal = (isExpired || renewal.isError) && !isSubmitting;
   // Another transfer waits until the unresolved one has a result, so that nothing is paid twice.
   const isBlocked = isOffline || unresolvedDraft !== undefined;
@@ -78,14 +79,14 @@ export function TransferReviewScreen({
         label={t('transfers.review.confirm')}
         disabled={isBlocked}
         busy={isSubmitting || renewal.isLoading}
-        onPress={() => confirm(false)}
+        onPress={() => confirmTransfer(false)}
       />
       {biometricIcon && (
         <Button
           variant="text"
           label={t('transfers.review.useCode')}
           disabled={isBlocked || isSubmitting || renewal.isLoading}
-          onPress={() => confirm(true)}
+          onPress={() => confirmTransfer(true)}
         />
       )}
     </>

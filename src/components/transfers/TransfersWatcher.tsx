@@ -11,12 +11,10 @@ export function TransfersWatcher() {
   const { load } = useUnresolvedTransferStore();
 
   useEffect(() => {
-    load().then((unresolved) => {
+    load().then((draft) => {
       const routeName = navigationRef.getCurrentRoute()?.name ?? '';
-      if (unresolved && !FOLLOWING_ROUTES.includes(routeName)) {
-        navigationRef.navigate('TransferResult', {
-          transfer: unresolved.draft,
-        });
+      if (draft && !FOLLOWING_ROUTES.includes(routeName)) {
+        navigationRef.navigate('TransferResult', { transfer: draft });
       }
     });
   }, [load]);

@@ -85,3 +85,13 @@ it('says when the rates are unavailable', async () => {
     await screen.findByText('Rates unavailable, try later')
   ).toBeOnTheScreen();
 });
+
+it('keeps the held rate after a return from the background', async () => {
+  const { device, server } = await openQuote();
+  await typeQuotedAmount('100');
+
+  await act(async () => device.update({ appStatus: 'background' }));
+  await act(async () => device.update({ appStatus: 'active' }));
+
+  expect(server.getRequests('get', '/fx/quote')).toHaveLength(1);
+});

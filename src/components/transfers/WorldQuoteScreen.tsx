@@ -46,7 +46,7 @@ export function WorldQuoteScreen({ route }: ScreenProps<'WorldQuote'>) {
 
   const receiveCurrency = currency ?? destination.data?.defaultCurrency;
   const { amountMinor, error: inputError } = parseAmountInput(amountText);
-  const { quote, isLoading, refresh, ...quoting } = useLiveQuote(
+  const { quote, isLoading, refreshQuote, ...quoting } = useLiveQuote(
     amountMinor,
     receiveCurrency,
     beneficiary.country
@@ -80,7 +80,7 @@ export function WorldQuoteScreen({ route }: ScreenProps<'WorldQuote'>) {
       disabled={isOffline}
       onPress={() => {
         draft.clearError();
-        refresh();
+        refreshQuote();
       }}
     />
   ) : (
@@ -126,7 +126,10 @@ export function WorldQuoteScreen({ route }: ScreenProps<'WorldQuote'>) {
       <NoteField
         beneficiary={beneficiary}
         value={note}
-        onChangeText={setNote}
+        onChangeText={(text) => {
+          setNote(text);
+          draft.clearError();
+        }}
         draftError={draft.error}
       />
       <OptionSheet

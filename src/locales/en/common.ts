@@ -15,6 +15,7 @@ export const common = {
   copyItem: 'Copy {{label}}',
   copied: 'Copied',
   seeAll: 'See all',
+  openFailed: 'No app on this phone can open this link.',
   openSettings: 'Open settings',
   offline: "You're offline",
   offlineSince: "You're offline · Last updated {{time}}",

@@ -91,7 +91,6 @@ export const settings = {
     transactionSubject: 'Help with transaction {{transactionId}}',
     safety:
       'Our support team never asks for your password, your code or your PIN.',
-    openFailed: 'No app on this phone can open this link.',
     topics: {
       unknownPayment: {
         question: 'I do not recognise a payment',

@@ -8,6 +8,11 @@ export const topUp = {
     aboveMaximum: 'The maximum top-up is {{amount}}.',
     aboveRemaining: 'You can add {{amount}} more by card this month.',
   },
+  unresolved: {
+    message:
+      'Check what happened to your {{amount}} top-up before you add more.',
+    action: 'Check',
+  },
   card: {
     title: 'Debit card',
     heading: 'Add {{amount}}',

@@ -17,6 +17,7 @@ export const common: typeof english = {
   copyItem: 'Copier {{label}}',
   copied: 'Copié',
   seeAll: 'Tout voir',
+  openFailed: 'Aucune appli de ce téléphone ne peut ouvrir ce lien.',
   openSettings: 'Ouvrir les réglages',
   offline: 'Vous êtes hors ligne',
   offlineSince:

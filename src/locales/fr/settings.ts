@@ -93,7 +93,6 @@ export const settings: typeof english = {
     transactionSubject: 'Aide concernant l’opération {{transactionId}}',
     safety:
       'Notre assistance ne vous demande jamais votre mot de passe, votre code ni votre PIN.',
-    openFailed: 'Aucune appli de ce téléphone ne peut ouvrir ce lien.',
     topics: {
       unknownPayment: {
         question: 'Je ne reconnais pas un paiement',

@@ -11,6 +11,11 @@ export const topUp: typeof english = {
     aboveRemaining:
       'Vous pouvez encore ajouter {{amount}} par carte ce mois-ci.',
   },
+  unresolved: {
+    message:
+      'Vérifiez le résultat de votre ajout de {{amount}} avant d’en faire un autre.',
+    action: 'Vérifier',
+  },
   card: {
     title: 'Carte bancaire',
     heading: 'Ajouter {{amount}}',

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useGetClosureQuery } from '../../../api/endpoints/accountClosure';
 import type { Schema } from '../../../api/types';
-import { ErrorState, Screen, SkeletonRows } from '../../common';
-import { HeroSkeleton } from '../../common/HeroSkeleton';
+import { ErrorState, HeroSkeleton, Screen, SkeletonRows } from '../../common';
 
 interface ClosureLoaderProps {
   title: string;

@@ -5,8 +5,7 @@ import { useGetServiceInfoQuery } from '../../../api/endpoints/account';
 import { useGetPlanQuery } from '../../../api/endpoints/plan';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
-import { useServices } from '../../../services';
-import { Banner, OfflineBanner } from '../../common';
+import { Banner, OfflineBanner, useOpenLink } from '../../common';
 
 interface ClosureNoticesProps {
   closure: Schema<'Closure'>;
@@ -17,7 +16,7 @@ export function ClosureNotices({ closure }: ClosureNoticesProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { links } = useServices();
+  const openLink = useOpenLink();
   const { step, currency, owedMinor, payableMinor } = closure;
   const { data: overview } = useGetPlanQuery(undefined, {
     skip: step === 'no_account',
@@ -27,7 +26,7 @@ export function ClosureNotices({ closure }: ClosureNoticesProps) {
   });
   const supportAction = serviceInfo && {
     label: t('accountClosure.contactSupport'),
-    onPress: () => links.openUrl(`mailto:${serviceInfo.supportEmail}`),
+    onPress: () => openLink(`mailto:${serviceInfo.supportEmail}`),
   };
   const topUpAction = {
     label: t('accountClosure.notices.owedAction'),

@@ -1,15 +1,19 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { TransactionFilter } from '../../../api/endpoints/activity';
-import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
-import { CATEGORIES, CATEGORY_STYLES, Chip, OptionSheet } from '../../common';
+import {
+  buildCategoryOptions,
+  CATEGORIES,
+  CATEGORY_STYLES,
+  Chip,
+  OptionSheet,
+} from '../../common';
 
-export type ChipFilter = Omit<TransactionFilter, 'query'>;
+export type ChipFilter = Pick<TransactionFilter, 'direction' | 'category'>;
 
 interface FilterChipsProps {
   filter: ChipFilter;
@@ -18,42 +22,33 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { direction, category, month } = filter;
-  const scrollerRef = useRef<ScrollView>(null);
+  const { direction, category } = filter;
+  const scrollViewRef = useRef<ScrollView>(null);
 
   // The category chip is last, and its name can push it past a narrow screen's edge.
   function revealCategoryChip() {
     if (category) {
-      scrollerRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd();
     }
   }
 
   return (
     <>
       <ScrollView
-        ref={scrollerRef}
+        ref={scrollViewRef}
         onContentSizeChange={revealCategoryChip}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
         <Chip
           label={t('activity.filters.all')}
-          selected={!direction && !category && !month}
+          selected={!direction && !category}
           onPress={() => onChange({})}
         />
-        {month && (
-          <Chip
-            selected
-            icon={X}
-            label={format.monthYear(month)}
-            onPress={() => onChange({ ...filter, month: undefined })}
-          />
-        )}
         {(['in', 'out'] as const).map((value) => (
           <Chip
             key={value}
@@ -89,11 +84,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
             label: t('activity.filters.allCategories'),
             icon: LayoutGrid,
           },
-          ...CATEGORIES.map((value) => ({
-            value,
-            label: t(`common.categories.${value}`),
-            ...CATEGORY_STYLES[value],
-          })),
+          ...buildCategoryOptions(t, CATEGORIES),
         ]}
         onSelect={(value) =>
           onChange({ ...filter, category: value === 'all' ? undefined : value })
@@ -105,6 +96,6 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
 
 const styles = StyleSheet.create({
   // The chips' touch targets are taller than they look.
-  scroller: { flexGrow: 0, flexShrink: 0, marginVertical: -spacing.xs },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginVertical: -spacing.xs },
   chips: { gap: 6, paddingHorizontal: spacing.gutter },
 });

@@ -47,8 +47,14 @@ export function TransactionList({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const describeError = useErrorMessage();
-  const { transactions, error, isComplete, loadNextPage, retry, refetch } =
-    useTransactionPages(filter);
+  const {
+    transactions,
+    error,
+    isComplete,
+    loadNextPage,
+    retryRequest,
+    refetch,
+  } = useTransactionPages(filter);
   const items = useMemo(
     () => buildListItems(transactions ?? []),
     [transactions]
@@ -66,7 +72,7 @@ export function TransactionList({
       return emptyState;
     }
     return error ? (
-      <ErrorState error={error} onRetry={retry} />
+      <ErrorState error={error} onRetry={retryRequest} />
     ) : (
       <ListSkeleton />
     );
@@ -88,7 +94,7 @@ export function TransactionList({
         tone="danger"
         title={t('activity.olderFailed')}
         message={describeError(error)}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('common.retry'), onPress: retryRequest }}
       />
     ) : (
       <SkeletonRows count={2} />

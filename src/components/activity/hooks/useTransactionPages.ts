@@ -44,7 +44,7 @@ export function useTransactionPages(filter: TransactionFilter) {
     error: isFetching ? undefined : error,
     isComplete: currentData !== undefined && !hasNextPage,
     loadNextPage: () => setIsNextPageRequested(true),
-    retry: () => (hasNextPage ? fetchNextPage() : refetch()),
+    retryRequest: () => (hasNextPage ? fetchNextPage() : refetch()),
     refetch,
   };
 }

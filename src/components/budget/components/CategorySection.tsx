@@ -6,19 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import {
-  CATEGORIES,
-  CATEGORY_STYLES,
+  buildCategoryOptions,
   EmptyState,
   OptionSheet,
   Panel,
   SectionHeader,
+  SPENDING_CATEGORIES,
 } from '../../common';
 import { buildLimitParams, isCurrentMonth } from '../scopes';
 import { CategoryRow } from './CategoryRow';
-
-const SPENDING_CATEGORIES = CATEGORIES.filter(
-  (category) => category !== 'income'
-);
 
 export function CategorySection({ budget }: { budget: Schema<'Budget'> }) {
   const { t } = useTranslation();
@@ -70,11 +66,7 @@ export function CategorySection({ budget }: { budget: Schema<'Budget'> }) {
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('budget.chooseCategory')}
-        options={SPENDING_CATEGORIES.map((value) => ({
-          value,
-          label: t(`common.categories.${value}`),
-          ...CATEGORY_STYLES[value],
-        }))}
+        options={buildCategoryOptions(t, SPENDING_CATEGORIES)}
         onSelect={(scope) =>
           navigation.navigate('BudgetLimit', buildLimitParams(budget, scope))
         }

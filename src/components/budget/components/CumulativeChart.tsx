@@ -40,13 +40,13 @@ export function CumulativeChart({
   // A cover slides off the canvas, so the lines grow on the native driver.
   const coverOffset = useAnimatedValue(0);
   useEffect(() => {
-    const reveal = Animated.timing(coverOffset, {
+    const animation = Animated.timing(coverOffset, {
       toValue: width,
       duration: reduceMotion ? 0 : durationsMs.long,
       useNativeDriver: true,
     });
-    reveal.start();
-    return () => reveal.stop();
+    animation.start();
+    return () => animation.stop();
   }, [coverOffset, reduceMotion, width]);
 
   const touchDay = ({ nativeEvent }: GestureResponderEvent) =>

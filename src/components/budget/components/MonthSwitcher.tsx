@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii } from '../../../theme';
 import { AppText, IconButton } from '../../common';
@@ -21,7 +22,8 @@ export function MonthSwitcher({
   onSelect,
 }: MonthSwitcherProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const monthName = useFormat().monthYear(month);
+  useAnnouncement(monthName);
   return (
     <View style={styles.switcher}>
       <IconButton
@@ -33,12 +35,12 @@ export function MonthSwitcher({
       />
       <AppText
         role="heading"
-        aria-live="polite"
+
         variant="bodyStrong"
         align="center"
         style={styles.month}
       >
-        {format.monthYear(month)}
+        {monthName}
       </AppText>
       <IconButton
         icon={ChevronRight}

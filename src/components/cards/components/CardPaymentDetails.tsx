@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const { id, kind, status, currency, refundedTransactionId } = transaction;
   const isCardPayment = kind === 'card' || kind === 'atm';
   const {
@@ -37,7 +37,7 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
     return error ? (
       <Banner
         tone="warning"
-        message={getErrorText(error)}
+        message={describeError(error)}
         action={{ label: t('common.retry'), onPress: refetch }}
       />
     ) : (
@@ -95,9 +95,12 @@ export function CardPaymentDetails({ transaction }: CardPaymentDetailsProps) {
             value={t('cards.payment.viewPurchase')}
             valueColor="accent"
             onPress={() =>
-              navigation.navigate('TransactionDetail', {
-                transactionId: refundedTransactionId,
-              })
+              // `navigate` would replace the refund, which has the same route name.
+              navigation.dispatch(
+                StackActions.push('TransactionDetail', {
+                  transactionId: refundedTransactionId,
+                })
+              )
             }
           />
         )}

@@ -39,7 +39,7 @@ export function ChallengeRequest({
 }: ChallengeRequestProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const isOffline = useIsOffline();
   const dispatch = useAppDispatch();
   const { sendConfirmed, biometricIcon } = useConfirmation();
@@ -72,7 +72,7 @@ export function ChallengeRequest({
         ? approveChallenge()
         : declineChallenge(id).unwrap());
     } catch (error) {
-      setErrorText(getErrorText(error));
+      setErrorText(describeError(error));
     }
     // After a lost reply too, the stored result is the one to show.
     await dispatch(refreshChallenge(id));

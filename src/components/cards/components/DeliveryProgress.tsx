@@ -9,8 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
+import { formatAddress } from '../../../utils/address';
 import { AppText, Icon, IconBadge, Panel } from '../../common';
-import { formatDeliveryAddress } from '../formatCard';
 
 const BADGE_SIZE = 36;
 const STEP_ICONS = { ordered: Package, shipped: Truck, inactive: House };
@@ -77,7 +77,7 @@ export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
           color="textMuted"
           style={styles.addressText}
         >
-          {formatDeliveryAddress(delivery.address)}
+          {formatAddress(delivery.address)}
         </AppText>
       </View>
     </Panel>

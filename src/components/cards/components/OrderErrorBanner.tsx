@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ApiError, isOutcomeUnknown } from '../../../api/errors';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { Banner } from '../../common';
-import { ADDRESS_FIELD_NAMES } from '../../onboarding/components/AddressFields';
+import { ADDRESS_FIELD_NAMES } from '../../forms';
 
 interface OrderErrorBannerProps {
   error: ApiError;
@@ -13,7 +13,7 @@ interface OrderErrorBannerProps {
 export function OrderErrorBanner({ error }: OrderErrorBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const invalidField = ADDRESS_FIELD_NAMES.find((name) => name === error.field);
 
   if (invalidField) {
@@ -33,6 +33,6 @@ export function OrderErrorBanner({ error }: OrderErrorBannerProps) {
   return isOutcomeUnknown(error) ? (
     <Banner tone="warning" message={t('cards.order.unknownOutcome')} />
   ) : (
-    <Banner tone="danger" message={getErrorText(error)} />
+    <Banner tone="danger" message={describeError(error)} />
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { COMPACT_WINDOW_HEIGHT, spacing } from '../../../theme';
 import { AppText, CodeDots, FieldError, IconBadge, Keypad } from '../../common';
 
@@ -24,6 +25,7 @@ export function PinEntry({ onSubmit, disabled }: PinEntryProps) {
   const [errorCount, setErrorCount] = useState(0);
   const isRepeating = digits.length >= PIN_LENGTH;
   const isComplete = digits.length === 2 * PIN_LENGTH;
+  useAnnouncement(isRepeating ? t('cards.pin.repeat') : undefined);
 
   async function handleDigit(digit: string) {
     const nextDigits = digits + digit;
@@ -47,12 +49,7 @@ export function PinEntry({ onSubmit, disabled }: PinEntryProps) {
     <>
       <View style={styles.prompt}>
         {hasBadge && <IconBadge icon={KeyRound} color="accent" size={56} />}
-        <AppText
-          variant="subtitle"
-          align="center"
-          role="heading"
-          aria-live="polite"
-        >
+        <AppText variant="subtitle" align="center" role="heading">
           {t(isRepeating ? 'cards.pin.repeat' : 'cards.pin.choose')}
         </AppText>
         <CodeDots

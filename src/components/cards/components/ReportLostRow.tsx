@@ -17,7 +17,7 @@ interface ReportLostRowProps {
 export function ReportLostRow({ card, cardList }: ReportLostRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const isOffline = useIsOffline();
   const [reportLost, { isLoading, isSuccess, error }] =
     useReportCardLostMutation();
@@ -52,7 +52,7 @@ export function ReportLostRow({ card, cardList }: ReportLostRowProps) {
         confirmLabel={t('cards.lost.confirm')}
         onConfirm={() => reportLost(card.id)}
         busy={isLoading}
-        error={error && getErrorText(error)}
+        error={error && describeError(error)}
         destructive
       />
     </>

@@ -20,7 +20,7 @@ export function useCardCommands(cardId: string) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const { sendConfirmed } = useConfirmation();
   const [sendFreeze] = useFreezeCardMutation();
   const [sendRestriction] = useRestrictCardMutation();
@@ -40,7 +40,7 @@ export function useCardCommands(cardId: string) {
         showToast(successMessage);
       }
     } catch (error) {
-      showToast(getErrorText(error), 'danger');
+      showToast(describeError(error), 'danger');
     } finally {
       setRunningCommand(undefined);
     }

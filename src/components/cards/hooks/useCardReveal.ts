@@ -27,7 +27,7 @@ export function useCardReveal(cardId: string | undefined): CardReveal {
   const { lifecycle } = useServices();
   const { sendConfirmed } = useConfirmation();
   const showToast = useToast();
-  const getErrorText = useErrorMessage();
+  const describeError = useErrorMessage();
   const isFocused = useIsFocused();
   const [isLoading, setIsLoading] = useState(false);
   const [revealed, setRevealed] = useState<{
@@ -67,7 +67,7 @@ export function useCardReveal(cardId: string | undefined): CardReveal {
         setRevealed({ cardId, details: outcome.data });
       }
     } catch (error) {
-      showToast(getErrorText(error), 'danger');
+      showToast(describeError(error), 'danger');
     } finally {
       setIsLoading(false);
     }

@@ -11,11 +11,11 @@ interface ReferralCodeProps {
 
 export function ReferralCode({ code }: ReferralCodeProps) {
   const { t } = useTranslation();
-  const copy = useCopy();
+  const copyText = useCopy();
   return (
     <Touchable
       aria-label={t('invite.copyCode', { code: [...code].join(' ') })}
-      onPress={() => copy(code)}
+      onPress={() => copyText(code)}
       style={styles.box}
     >
       <AppText variant="subtitle" style={styles.code}>

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/useFormat';
 import { Screen } from '../../common';
-import { AddressFields } from './AddressFields';
-import { SubmitButton } from './SubmitButton';
+import { AddressFields, SubmitButton } from '../../forms';
 
 interface AddressStepProps {
   progress: number;

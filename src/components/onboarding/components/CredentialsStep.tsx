@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { useValidators } from '../../../hooks/useValidators';
 import { useAppSelector } from '../../../store/hooks';
 import { Banner, Button, FormPasswordField, Screen } from '../../common';
-import { useFieldChain } from '../hooks/useFieldChain';
-import { EmailField } from './EmailField';
-import { SubmitButton } from './SubmitButton';
+import { EmailField, SubmitButton, useFieldChain } from '../../forms';
 
 export function CredentialsStep() {
   const { t } = useTranslation();

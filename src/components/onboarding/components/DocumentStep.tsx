@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
 import { FormCountryField, OptionRow, Panel, Screen } from '../../common';
+import { SubmitButton } from '../../forms';
 import { getIssuingCountry } from '../eligibility';
-import { SubmitButton } from './SubmitButton';
 
 const DOCUMENT_OPTIONS = [
   { type: 'passport', icon: BookUser },

@@ -4,22 +4,42 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetServiceInfoQuery } from '../../../api/endpoints/account';
 import type { Schema } from '../../../api/types';
-import { useServices } from '../../../services';
-import { Banner, Button, ResultView, Screen } from '../../common';
+import {
+  Banner,
+  Button,
+  CopyRow,
+  Panel,
+  ResultView,
+  Screen,
+  useOpenLink,
+} from '../../common';
 import { ProspectMenu } from './ProspectMenu';
 
-function SupportButton() {
+/** The address can also be copied, for a phone without a mail app. */
+function SupportActions() {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { data: serviceInfo } = useGetServiceInfoQuery();
+  const openLink = useOpenLink();
+  const { data: serviceInfo, error, refetch } = useGetServiceInfoQuery();
 
+  if (!serviceInfo) {
+    return error ? (
+      <Button label={t('common.retry')} onPress={refetch} />
+    ) : null;
+  }
   return (
-    <Button
-      icon={Mail}
-      label={t('onboarding.identity.rejected.contactSupport')}
-      disabled={!serviceInfo}
-      onPress={() => links.openUrl(`mailto:${serviceInfo?.supportEmail}`)}
-    />
+    <>
+      <Panel>
+        <CopyRow
+          label={t('settings.help.email')}
+          value={serviceInfo.supportEmail}
+        />
+      </Panel>
+      <Button
+        icon={Mail}
+        label={t('onboarding.identity.rejected.contactSupport')}
+        onPress={() => openLink(`mailto:${serviceInfo.supportEmail}`)}
+      />
+    </>
   );
 }
 
@@ -40,7 +60,7 @@ export function IdentityRejected({ user }: { user: Schema<'Me'> }) {
             onPress={() => navigation.navigate('IdentityCheck')}
           />
         ) : (
-          <SupportButton />
+          <SupportActions />
         )
       }
     >

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useValidators } from '../../../hooks/useValidators';
 import { FormTextField, Screen } from '../../common';
-import { useFieldChain } from '../hooks/useFieldChain';
+import { SubmitButton, useFieldChain } from '../../forms';
 import { DateOfBirthField } from './DateOfBirthField';
-import { SubmitButton } from './SubmitButton';
 
 const MAX_NAME_LENGTH = 60;
 

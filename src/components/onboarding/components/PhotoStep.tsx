@@ -9,8 +9,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { type CameraHandle, type Photo, useServices } from '../../../services';
 import { colors, radii, spacing } from '../../../theme';
 import { Banner, Button, EmptyState, Screen } from '../../common';
+import { SubmitButton } from '../../forms';
 import { useCameraPermission } from '../hooks/useCameraPermission';
-import { SubmitButton } from './SubmitButton';
 
 const DOCUMENT_ASPECT_RATIO = 1.5;
 

@@ -11,10 +11,12 @@ import {
   Screen,
   Spacer,
 } from '../../common';
-import { useFieldChain } from '../hooks/useFieldChain';
-import { EmailField } from './EmailField';
-import { MobileField } from './MobileField';
-import { SubmitButton } from './SubmitButton';
+import {
+  EmailField,
+  MobileField,
+  SubmitButton,
+  useFieldChain,
+} from '../../forms';
 import { TermsNotice } from './TermsNotice';
 
 const MAX_REFERRAL_CODE_LENGTH = 32;

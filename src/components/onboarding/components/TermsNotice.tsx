@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetServiceInfoQuery } from '../../../api/endpoints/account';
-import { useServices } from '../../../services';
-import { AppText, Touchable } from '../../common';
+import { AppText, Touchable, useOpenLink } from '../../common';
 
 export function TermsNotice() {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const openLink = useOpenLink();
   const { data: serviceInfo } = useGetServiceInfoQuery();
   if (!serviceInfo) {
     return null;
@@ -16,7 +15,7 @@ export function TermsNotice() {
     <Touchable
       role="link"
       hitSlop={12}
-      onPress={() => links.openUrl(serviceInfo.termsUrl)}
+      onPress={() => openLink(serviceInfo.termsUrl)}
     >
       <AppText variant="secondary" color="textMuted" align="center">
         {t('onboarding.details.termsNotice')}{' '}

@@ -26,7 +26,7 @@ export function PlanActions({
   const isOffline = useIsOffline();
   const accountStatus = useHome().home?.account.status;
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const { problem, runningAction } = billing;
+  const { billingError, runningAction } = billing;
   const { willRenew, currentPeriodEnd } = subscription;
   const billedPeriod = getBilledPeriod(subscription);
   const period = billedPeriod ?? offerPeriod;
@@ -44,14 +44,14 @@ export function PlanActions({
   }
 
   // The store has already charged, so Subscribe must not be offered again.
-  if (problem?.retry) {
+  if (billingError?.retryUpload) {
     return (
       <>
-        <Banner tone="warning" message={problem.message} />
+        <Banner tone="warning" message={billingError.message} />
         <Button
           label={t('common.retry')}
           disabled={isOffline}
-          onPress={problem.retry}
+          onPress={billingError.retryUpload}
         />
       </>
     );
@@ -65,8 +65,8 @@ export function PlanActions({
 
   return (
     <>
-      {problem && <Banner tone="danger" message={problem.message} />}
-      {!willRenew && !problem && (
+      {billingError && <Banner tone="danger" message={billingError.message} />}
+      {!willRenew && !billingError && (
         <AppText variant="secondary" color="textMuted" align="center">
           {t(`plan.offer.terms.${period}`)}
         </AppText>

@@ -10,13 +10,13 @@ import { useToast } from '../../common';
 
 type BillingAction = 'subscribe' | 'cancel' | 'restore';
 
-interface BillingProblem {
+interface BillingError {
   message: string;
   /** Present when the store has acted and only the receipt upload is left to do. */
-  retry?: () => void;
+  retryUpload?: () => void;
 }
 
-const STORE_PROBLEMS = {
+const STORE_ERROR_KEYS = {
   subscribe: { failed: 'paymentFailed', not_found: 'storeFailed' },
   cancel: { failed: 'storeFailed', not_found: 'otherStoreAccount' },
   restore: { failed: 'storeFailed', not_found: 'nothingToRestore' },
@@ -30,7 +30,7 @@ export function useBilling() {
   const showToast = useToast();
   const [submitReceipt] = useSubmitReceiptMutation();
   const [runningAction, setRunningAction] = useState<BillingAction>();
-  const [problem, setProblem] = useState<BillingProblem>();
+  const [billingError, setBillingError] = useState<BillingError>();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   useEffect(() => {
@@ -39,26 +39,25 @@ export function useBilling() {
       .then(({ status }) => setIsUnavailable(status === 'unavailable'));
   }, [billing]);
 
-  function reportProblem(newProblem: BillingProblem) {
+  function reportError(newError: BillingError) {
     haptics.trigger('error');
-    setProblem(newProblem);
+    setBillingError(newError);
   }
 
   async function deliverReceipt(action: BillingAction, receipt: string) {
     try {
       await submitReceipt({ receipt }).unwrap();
-      haptics.trigger('success');
       showToast(t(`plan.done.${action}`));
     } catch (error) {
       if (isApiError(error) && error.code === 'billing_unavailable') {
         setIsUnavailable(true);
       } else if (isOutcomeUnknown(error)) {
-        reportProblem({
+        reportError({
           message: t('plan.problems.notDelivered'),
-          retry: () => runAction(action, () => billing.getPlan()),
+          retryUpload: () => runAction(action, () => billing.getPlan()),
         });
       } else {
-        reportProblem({ message: describeError(error) });
+        reportError({ message: describeError(error) });
       }
     }
   }
@@ -68,15 +67,15 @@ export function useBilling() {
     callStore: () => Promise<BillingResult>
   ) {
     setRunningAction(action);
-    setProblem(undefined);
+    setBillingError(undefined);
     const result = await callStore();
     if (result.status === 'succeeded') {
       await deliverReceipt(action, result.purchase.receipt);
     } else if (result.status === 'unavailable') {
       setIsUnavailable(true);
     } else if (result.status !== 'cancelled') {
-      reportProblem({
-        message: t(`plan.problems.${STORE_PROBLEMS[action][result.status]}`),
+      reportError({
+        message: t(`plan.problems.${STORE_ERROR_KEYS[action][result.status]}`),
       });
     }
     setRunningAction(undefined);
@@ -84,7 +83,7 @@ export function useBilling() {
 
   return {
     runningAction,
-    problem,
+    billingError,
     isUnavailable,
     subscribe: (period: BillingPeriod) =>
       runAction('subscribe', () => billing.subscribe(period)),

@@ -8,13 +8,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../api/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { formatAddress } from '../../../utils/address';
 import { formatPhone } from '../../../utils/phone';
 import { Banner, ListRow, Panel, SectionHeader } from '../../common';
-
-function formatAddress(address: Schema<'HomeAddress'>): string {
-  const { line1, line2, postalCode, city } = address;
-  return [line1, line2, `${postalCode} ${city}`].filter(Boolean).join('\n');
-}
 
 export function ContactSection({ user }: { user: Schema<'Me'> }) {
   const { t } = useTranslation();

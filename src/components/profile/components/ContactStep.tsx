@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../api/types';
 import { formatPhone } from '../../../utils/phone';
 import { OfflineBanner, Screen } from '../../common';
-import { EmailField } from '../../onboarding/components/EmailField';
-import { MobileField } from '../../onboarding/components/MobileField';
-import { SubmitButton } from '../../onboarding/components/SubmitButton';
-import { useFieldChain } from '../../onboarding/hooks/useFieldChain';
+import {
+  EmailField,
+  MobileField,
+  SubmitButton,
+  useFieldChain,
+} from '../../forms';
 
 interface ContactStepProps {
   contactType: 'email' | 'phone';

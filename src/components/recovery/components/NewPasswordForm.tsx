@@ -8,9 +8,7 @@ import { useDeviceIdentity } from '../../../hooks/useDeviceIdentity';
 import { useStartSession } from '../../../hooks/useStartSession';
 import { useSubmitErrors } from '../../../hooks/useSubmitErrors';
 import { Banner, OfflineBanner, Screen } from '../../common';
-import { SubmitButton } from '../../onboarding/components/SubmitButton';
-import { useFieldChain } from '../../onboarding/hooks/useFieldChain';
-import { NewPasswordField } from '../../profile/components/NewPasswordField';
+import { NewPasswordField, SubmitButton, useFieldChain } from '../../forms';
 
 const FIELD_NAMES = ['newPassword'] as const;
 

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetLimitsQuery } from '../../../api/endpoints/settings';
 import type { Schema } from '../../../api/types';
+import { useEnteredAmount } from '../../../hooks/useEnteredAmount';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { AmountEntry, Button, Pill, Screen } from '../../common';
+import { useStoredValue } from '../../../hooks/useStoredValue';
+import { AmountEntry, Banner, Button, Pill, Screen } from '../../common';
+import { useSavedAttempt } from '../hooks/useSavedAttempt';
 import { PresetAmounts } from './PresetAmounts';
 
 interface CardAmountPageProps {
@@ -39,21 +42,27 @@ export function CardAmountPage({
   const format = useFormat();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const [amountMinor, setAmountMinor] = useState(0);
+  const { hasAmount, getAmountMinor, setAmountMinor } = useEnteredAmount();
+  const unresolvedAttempt = useStoredValue(useSavedAttempt());
   // Each press of a preset restarts the entry from its amount.
   const [preset, setPreset] = useState({ text: '', pressCount: 0 });
   // Without the limits the user can still continue, because the server enforces them.
   const { data: limits } = useGetLimitsQuery();
 
-  const bound = limits && findExceededBound(amountMinor, limits.topUps);
-  const boundError =
-    bound &&
-    t(`topUp.amount.${bound.name}`, {
-      amount: format.money(bound.boundMinor, currency, {
-        trimZeroFraction: true,
-      }),
-    });
-  const error = isOffline ? t('common.offline') : boundError;
+  function validateAmount(amountMinor: number) {
+    const bound = limits && findExceededBound(amountMinor, limits.topUps);
+    return (
+      bound &&
+      t(`topUp.amount.${bound.name}`, {
+        amount: format.money(bound.boundMinor, currency, {
+          trimZeroFraction: true,
+        }),
+      })
+    );
+  }
+
+  // Another top-up waits until the unresolved one has a result, so that no card is charged twice.
+  const isBlocked = isOffline || unresolvedAttempt !== undefined;
 
   return (
     <Screen
@@ -62,14 +71,30 @@ export function CardAmountPage({
       footer={
         <Button
           label={t('common.continue')}
-          disabled={amountMinor === 0 || error !== undefined}
+          disabled={!hasAmount || isBlocked}
           onPress={() =>
-            navigation.navigate('DebitCard', { amountMinor, currency })
+            navigation.navigate('DebitCard', {
+              amountMinor: getAmountMinor(),
+              currency,
+            })
           }
         />
       }
     >
       {methodControl}
+      {unresolvedAttempt && (
+        <Banner
+          tone="warning"
+          message={t('topUp.unresolved.message', {
+            amount: format.money(unresolvedAttempt.amountMinor, currency),
+          })}
+          action={{
+            label: t('topUp.unresolved.action'),
+            onPress: () =>
+              navigation.navigate('TopUpResult', unresolvedAttempt),
+          }}
+        />
+      )}
       <AmountEntry
         key={preset.pressCount}
         initialText={preset.text}
@@ -83,7 +108,8 @@ export function CardAmountPage({
         }
         currency={currency}
         onChange={setAmountMinor}
-        error={error}
+        validate={validateAmount}
+        error={isOffline ? t('common.offline') : undefined}
         caption={t('topUp.amount.balance', {
           amount: format.money(balanceMinor, currency),
         })}

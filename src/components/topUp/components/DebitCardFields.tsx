@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { FormTextField } from '../../common';
-import { useFieldChain } from '../../onboarding/hooks/useFieldChain';
+import { useFieldChain } from '../../forms';
 import {
   isCardNumberComplete,
   isCvvComplete,

@@ -8,18 +8,15 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import {
   Banner,
   Button,
-  CATEGORIES,
   OfflineBanner,
   Panel,
   Sheet,
+  SPENDING_CATEGORIES,
   SwitchRow,
   useToast,
 } from '../../common';
 import { CategoryGrid } from './CategoryGrid';
 
-const SPENDING_CATEGORIES = CATEGORIES.filter(
-  (category) => category !== 'income'
-);
 const INCOMING_CATEGORIES = ['income', 'transfers', 'other'] as const;
 const INCOMING_KINDS: Schema<'Transaction'>['kind'][] = [
   'topup',

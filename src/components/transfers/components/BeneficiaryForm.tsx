@@ -7,8 +7,7 @@ import type { Schema } from '../../../api/types';
 import { useSubmitErrors } from '../../../hooks/useSubmitErrors';
 import { useValidators } from '../../../hooks/useValidators';
 import { FormTextField } from '../../common';
-import { SubmitButton } from '../../onboarding/components/SubmitButton';
-import { useFieldChain } from '../../onboarding/hooks/useFieldChain';
+import { SubmitButton, useFieldChain } from '../../forms';
 import {
   ACCOUNT_FIELDS,
   type AccountField,

@@ -75,6 +75,7 @@ export function QuoteCalculator({
             keyboardType="decimal-pad"
             keyboardAppearance="dark"
             returnKeyType="done"
+            maxFontSizeMultiplier={1.5}
             maxLength={AMOUNT_MAX_LENGTH}
             autoFocus={amountText === ''}
             style={styles.input}

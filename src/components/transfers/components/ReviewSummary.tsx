@@ -18,8 +18,7 @@ export function ReviewSummary({ draft, nameCheckOutcome }: ReviewSummaryProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { phoneRows, noteRows, conversionRows } = useTransferRows(draft);
-  const hasRoomForAvatar =
-    useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
+  const hasAvatar = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   const { review, sendCurrency, feeMinor } = draft;
   const isFeeIncluded = feeMinor > 0 && draft.totalMinor === draft.amountMinor;
   const arrival = draft.isInstant ? 'member' : draft.type;
@@ -27,7 +26,7 @@ export function ReviewSummary({ draft, nameCheckOutcome }: ReviewSummaryProps) {
   return (
     <>
       <View style={styles.header}>
-        {hasRoomForAvatar && <PayeeAvatar payee={draft.payee} size={64} />}
+        {hasAvatar && <PayeeAvatar payee={draft.payee} size={64} />}
         <AmountText amountMinor={draft.amountMinor} currency={sendCurrency} />
         <AppText color="textMuted" align="center">
           {t('transfers.review.to', { name: getPayeeLabel(draft.payee) })}

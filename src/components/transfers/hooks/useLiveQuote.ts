@@ -25,7 +25,7 @@ export function useLiveQuote(
       ? { amountMinor: quotedMinor, receiveCurrency, country }
       : skipToken,
     // Only the member replaces a held rate.
-    { refetchOnFocus: false, refetchOnMountOrArgChange: true }
+    { refetchOnReconnect: false, refetchOnMountOrArgChange: true }
   );
 
   const isLoading =
@@ -35,6 +35,6 @@ export function useLiveQuote(
     quote: isSettled && !error ? currentData : undefined,
     error: isSettled ? error : undefined,
     isLoading,
-    refresh: refetch,
+    refreshQuote: refetch,
   };
 }

@@ -25,7 +25,7 @@ export function useNameCheck(onAccepted: AcceptHandler) {
   const [warning, setWarning] = useState<Warning>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const accept: AcceptHandler = (beneficiary, outcome) => {
+  const acceptBeneficiary: AcceptHandler = (beneficiary, outcome) => {
     setIsSheetVisible(false);
     onAccepted(beneficiary, outcome);
   };
@@ -34,7 +34,7 @@ export function useNameCheck(onAccepted: AcceptHandler) {
     const { data } = await requestCheck(beneficiary.id);
     const nameCheck = data ?? { outcome: 'unavailable' };
     if (nameCheck.outcome === 'match') {
-      accept(beneficiary, 'match');
+      acceptBeneficiary(beneficiary, 'match');
       return;
     }
     saving.reset();
@@ -47,7 +47,7 @@ export function useNameCheck(onAccepted: AcceptHandler) {
     const request = { name, country, iban, bic, sortCode, accountNumber };
     const { data } = await saveBeneficiary(request);
     if (data) {
-      accept(data, 'match');
+      acceptBeneficiary(data, 'match');
     }
   };
 
@@ -58,7 +58,8 @@ export function useNameCheck(onAccepted: AcceptHandler) {
     isSaving: saving.isLoading,
     error: saving.error,
     onAdoptName: (name) => adoptName(warning.beneficiary, name),
-    onContinue: () => accept(warning.beneficiary, warning.nameCheck.outcome),
+    onContinue: () =>
+      acceptBeneficiary(warning.beneficiary, warning.nameCheck.outcome),
     onClose: () => setIsSheetVisible(false),
   };
 

@@ -10,6 +10,7 @@ import {
 import type { Schema } from '../../../api/types';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormat } from '../../../hooks/useFormat';
+import { useServices } from '../../../services';
 import { createUuid } from '../../../utils/createUuid';
 import { getPayeeLabel } from '../payees';
 import { useUnresolvedTransferStore } from './useUnresolvedTransferStore';
@@ -25,6 +26,7 @@ export function useTransferSubmission(
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { haptics } = useServices();
   const { sendConfirmed, biometricIcon } = useConfirmation();
   const unresolvedStore = useUnresolvedTransferStore();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -57,13 +59,12 @@ export function useTransferSubmission(
         name: getPayeeLabel(draft.payee),
       }),
       useCode,
-      beforeSend: () =>
-        unresolvedStore.save({ draft, idempotencyKey: body.idempotencyKey }),
+      beforeSend: () => unresolvedStore.save(draft),
       invalidates: ['Account', 'Transaction', 'Transfer', 'Budget'],
     });
   };
 
-  const submit = async ({ useCode = false } = {}) => {
+  const submitTransfer = async ({ useCode = false } = {}) => {
     if (isSubmittingRef.current) {
       return;
     }
@@ -81,6 +82,7 @@ export function useTransferSubmission(
         openResult(draft);
       } else {
         await unresolvedStore.remove();
+        haptics.trigger('error');
         onRefused(error);
       }
     } finally {
@@ -89,5 +91,5 @@ export function useTransferSubmission(
     }
   };
 
-  return { submit, isSubmitting, biometricIcon };
+  return { submitTransfer, isSubmitting, biometricIcon };
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useValidators } from '../../../hooks/useValidators';
-import { FormTextField } from '../../common';
-import { useFieldChain } from '../hooks/useFieldChain';
+import { useValidators } from '../../hooks/useValidators';
+import { FormTextField } from '../common';
+import { useFieldChain } from './useFieldChain';
 
 export const ADDRESS_FIELD_NAMES = [
   'line1',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useValidators } from '../../../hooks/useValidators';
-import { FormTextField } from '../../common';
-import type { ChainedFieldProps } from '../hooks/useFieldChain';
+import { useValidators } from '../../hooks/useValidators';
+import { FormTextField } from '../common';
+import type { ChainedFieldProps } from './useFieldChain';
 
 /** The form field `email`. */
 export function EmailField(props: ChainedFieldProps) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useValidators } from '../../../hooks/useValidators';
-import { FormPasswordField } from '../../common';
-import type { ChainedFieldProps } from '../../onboarding/hooks/useFieldChain';
+import { useValidators } from '../../hooks/useValidators';
+import { FormPasswordField } from '../common';
+import type { ChainedFieldProps } from './useFieldChain';
 
 /** The form field `newPassword`. */
 export function NewPasswordField(props: ChainedFieldProps) {

@@ -1,6 +1,6 @@
 import { useForm, useFormState } from 'react-final-form';
 
-import { Banner, Button } from '../../common';
+import { Banner, Button } from '../common';
 
 /** The button of the enclosing form, below the error that belongs to no field. */
 export function SubmitButton({ label }: { label: string }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { type ApiError, convertToApiError } from '../../../api/errors';
-import type { Schema } from '../../../api/types';
-import { useApiClient } from '../../../hooks/useApiClient';
-import { useServices } from '../../../services';
+import { type ApiError, convertToApiError } from '../../api/errors';
+import type { Schema } from '../../api/types';
+import { useApiClient } from '../../hooks/useApiClient';
+import { useServices } from '../../services';
 
 export type VerificationHandler = (
   result: Schema<'VerificationResult'>

@@ -2,18 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type ApiErrorCode, isOutcomeUnknown } from '../../../api/errors';
-import type { Schema } from '../../../api/types';
-import { useCountdown } from '../../../hooks/useCountdown';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { formatCountdown } from '../../../utils/dates';
-import { formatPhone } from '../../../utils/phone';
-import { Button, OneTimeCodeField, Screen, useToast } from '../../common';
-import {
-  useVerification,
-  type VerificationHandler,
-} from '../hooks/useVerification';
+import { type ApiErrorCode, isOutcomeUnknown } from '../../api/errors';
+import type { Schema } from '../../api/types';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { formatCountdown } from '../../utils/dates';
+import { formatPhone } from '../../utils/phone';
+import { Button, OneTimeCodeField, Screen, useToast } from '../common';
 import { EditDestinationSheet } from './EditDestinationSheet';
+import { useVerification, type VerificationHandler } from './useVerification';
 
 const OTP_LENGTH = 6;
 const SIGN_UP_PROGRESS = { sms: 0.7, email: 0.9 };

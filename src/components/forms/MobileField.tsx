@@ -1,9 +1,9 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 
-import { useValidators } from '../../../hooks/useValidators';
-import { FormPhoneField } from '../../common';
-import type { ChainedFieldProps } from '../hooks/useFieldChain';
+import { useValidators } from '../../hooks/useValidators';
+import { FormPhoneField } from '../common';
+import type { ChainedFieldProps } from './useFieldChain';
 
 interface MobileFieldProps extends ChainedFieldProps {
   defaultCountry: string;

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Form } from 'react-final-form';
 
-import type { Schema } from '../../../api/types';
-import { useSubmitErrors } from '../../../hooks/useSubmitErrors';
-import type { VerificationHandler } from '../hooks/useVerification';
+import type { Schema } from '../../api/types';
+import { useSubmitErrors } from '../../hooks/useSubmitErrors';
 import { OtpScreen } from './OtpScreen';
+import type { VerificationHandler } from './useVerification';
 
 interface VerifiedFormProps<Values> {
   /** The fields that can show a server error. */
@@ -27,8 +27,8 @@ export function VerifiedForm<Values extends object>({
   const buildSubmitErrors = useSubmitErrors();
   const [verification, setVerification] = useState<Schema<'Verification'>>();
 
-  const restart = () => setVerification(undefined);
-  usePreventRemove(verification !== undefined, restart);
+  const returnToForm = () => setVerification(undefined);
+  usePreventRemove(verification !== undefined, returnToForm);
 
   async function startVerification(values: Values) {
     try {
@@ -46,7 +46,7 @@ export function VerifiedForm<Values extends object>({
           <OtpScreen
             verification={verification}
             onComplete={onComplete}
-            onRestart={restart}
+            onRestart={returnToForm}
           />
         ) : (
           children

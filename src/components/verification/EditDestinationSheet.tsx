@@ -1,13 +1,11 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '../../../api/types';
-import { useSubmitErrors } from '../../../hooks/useSubmitErrors';
-import { normalizePhone } from '../../../utils/phone';
-import { Sheet } from '../../common';
-import { EmailField } from './EmailField';
-import { MobileField } from './MobileField';
-import { SubmitButton } from './SubmitButton';
+import type { Schema } from '../../api/types';
+import { useSubmitErrors } from '../../hooks/useSubmitErrors';
+import { normalizePhone } from '../../utils/phone';
+import { Sheet } from '../common';
+import { EmailField, MobileField, SubmitButton } from '../forms';
 
 interface DestinationValues {
   email: string;

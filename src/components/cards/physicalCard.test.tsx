@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Provider, type ProviderProps } from 'react-redux';
 
 import {
@@ -20,6 +21,7 @@ import {
   serveCards,
   TEST_PHYSICAL_LAST4,
 } from '../../../dev/testServer/routes/cards';
+import { navigationRef } from '../../navigation/navigationRef';
 
 describe('ordering a physical card', () => {
   async function openReview(routes?: (server: TestServer) => void) {
@@ -144,6 +146,25 @@ describe('activating a physical card', () => {
         [...credentialStore.items],
       ])
     ).not.toMatch(/"7294\\?"/);
+  });
+
+  it('announces that the PIN must be repeated', async () => {
+    await enterDigits(TEST_PHYSICAL_LAST4);
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await enterCode('7294');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter the PIN again'
+    );
+  });
+
+  it('goes back from the PIN to the digits', async () => {
+    await enterDigits(TEST_PHYSICAL_LAST4);
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.getByLabelText('Last 4 digits')).toHaveDisplayValue('7730');
   });
 
   it('starts again when the repeated PIN differs', async () => {

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openRoute, renderApp, TestServerError } from '../../../dev/testing';
+import {
+  openRoute,
+  pressButton,
+  renderApp,
+  TestServerError,
+} from '../../../dev/testing';
 import { buildTransaction } from '../../../dev/testServer/routes/account';
+import { buildChallenge } from '../../../dev/testServer/routes/cards';
 import type { Schema } from '../../api/types';
 
 const transactionId = buildTransaction().id;
@@ -37,6 +43,28 @@ describe('TransactionDetailScreen', () => {
     });
 
     expect(await screen.findByText('¥3,800')).toBeOnTheScreen();
+  });
+
+  it('returns to a refund from its purchase', async () => {
+    const { server } = await renderApp();
+    const refund = buildTransaction({
+      id: '01943e5c-0000-7000-8000-0000000000b3',
+      amountMinor: 1000,
+      refundedTransactionId: transactionId,
+    });
+    server.on('get', '/transactions/{id}', ({ params }) =>
+      params.id === refund.id ? refund : buildTransaction()
+    );
+    server.on('get', '/transactions/{id}/card-payment', () => ({
+      card: buildChallenge().card,
+      refundedMinor: 0,
+    }));
+    await openRoute('TransactionDetail', { transactionId: refund.id });
+    await pressButton('Refund of View purchase');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('+€10.00')).toBeOnTheScreen();
   });
 
   it('opens offline from the cached Home', async () => {

@@ -170,7 +170,6 @@ export const transfers = {
   review: {
     title: 'Review',
     to: 'to {{name}}',
-    free: 'Free',
     freeTransfersUsed: '{{used}}/{{limit}} used',
     duplicateTitle: 'Already sent?',
     duplicateMessage: 'You sent {{amount}} to this recipient at {{time}}.',

@@ -176,7 +176,6 @@ export const transfers: typeof english = {
   review: {
     title: 'Récapitulatif',
     to: 'à {{name}}',
-    free: 'Gratuit',
     freeTransfersUsed: '{{used}}/{{limit}} utilisés',
     duplicateTitle: 'Déjà envoyé\u00a0?',
     duplicateMessage:

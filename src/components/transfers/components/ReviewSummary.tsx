@@ -66,7 +66,7 @@ export function ReviewSummary({ draft, nameCheckOutcome }: ReviewSummaryProps) {
           value={
             feeMinor > 0
               ? format.money(feeMinor, sendCurrency)
-              : t('transfers.review.free')
+              : t('common.noFee')
           }
         />
         {conversionRows.map((row) => (

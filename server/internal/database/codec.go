@@ -1,20 +1,16 @@
 package database
 
 import (
-	"context"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
 // registerCodecs makes timestamps scan as UTC and UUIDs encode in binary.
-func registerCodecs(_ context.Context, connection *pgx.Conn) error {
-	types := connection.TypeMap()
+func registerCodecs(types *pgtype.Map) {
 	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
 	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
-	return nil
 }
 
 // uuidCodec encodes uuid.UUID directly. pgx would otherwise format it through driver.Valuer and parse it again.

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/clock"
 )
@@ -17,6 +18,7 @@ type batch struct {
 	transactions    []*Transaction
 	postings        []Posting
 	spendingChanges []spendingChange
+	relatedWrites   []clause.Expr
 }
 
 func (b *batch) addAccount(account *Account) {
@@ -46,9 +48,7 @@ func (b *batch) addSpending(transaction *Transaction, sign int64) {
 }
 
 const (
-	updateAccountSQL = `account_%d AS (
-		UPDATE accounts SET balance_minor = ?, owed_minor = ?, payable_minor = ?, last_posted_at = ? WHERE id = ?
-	),`
+	updateAccountSQL = `UPDATE accounts SET balance_minor = ?, owed_minor = ?, payable_minor = ?, last_posted_at = ? WHERE id = ?`
 
 	insertRowsSQL = `new_transactions AS (
 		INSERT INTO transactions SELECT * FROM json_populate_recordset(NULL::transactions, ?)
@@ -64,12 +64,17 @@ const (
 // writeBatch writes all rows in one statement, because each round trip extends the account locks.
 // New rows travel as JSON arrays, so the prepared statement is the same for any row count.
 func writeBatch(tx *gorm.DB, rows *batch) error {
+	writes := slices.Clone(rows.relatedWrites)
+	for _, account := range rows.accounts {
+		writes = append(writes, gorm.Expr(updateAccountSQL, account.BalanceMinor, account.OwedMinor, account.PayableMinor, account.LastPostedAt, account.ID))
+	}
+
 	var statement strings.Builder
 	var arguments []any
 	statement.WriteString("WITH ")
-	for index, account := range rows.accounts {
-		fmt.Fprintf(&statement, updateAccountSQL, index)
-		arguments = append(arguments, account.BalanceMinor, account.OwedMinor, account.PayableMinor, account.LastPostedAt, account.ID)
+	for index, write := range writes {
+		fmt.Fprintf(&statement, "write_%d AS (?), ", index)
+		arguments = append(arguments, write)
 	}
 
 	statement.WriteString(insertRowsSQL)

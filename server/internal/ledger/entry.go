@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/database"
 	"florin/server/internal/money"
@@ -43,13 +44,16 @@ type Entry struct {
 	SystemMovements []SystemMovement
 	// NewTransactions are inserted with the entry.
 	NewTransactions []*Transaction
+	// RelatedWrites are the caller's own INSERT or UPDATE statements. They run in the entry's round
+	// trip, in no particular order, and do not see its rows.
+	RelatedWrites []clause.Expr
 }
 
 // PostEntry writes entry and updates the balances in its Account values. A credit first repays the
 // amount owed, and becomes payable on a closed account. It returns insufficient_funds for an
 // overdraft. After any error, roll tx back and discard the Account values.
 func PostEntry(tx *gorm.DB, entry Entry) error {
-	builder := entryBuilder{entryID: database.NewID(), time: entry.Time}
+	builder := entryBuilder{entryID: database.NewID(), time: entry.Time, rows: batch{relatedWrites: entry.RelatedWrites}}
 	for _, transaction := range entry.NewTransactions {
 		builder.rows.addTransaction(transaction)
 	}

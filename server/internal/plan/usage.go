@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/clock"
 	"florin/server/internal/money"
@@ -95,10 +96,14 @@ const addUsageStatement = `
 		free_atm_used = counter.free_atm_used + EXCLUDED.free_atm_used,
 		sent_minor = counter.sent_minor + EXCLUDED.sent_minor`
 
-// AddUsage applies change in one statement.
+// BuildStatement returns the upsert that applies the change.
+func (c UsageChange) BuildStatement() clause.Expr {
+	return gorm.Expr(addUsageStatement, c.UserID, c.Month, c.Plan, c.FreeTransfers, c.FreeATM, c.SentMinor)
+}
+
+// AddUsage applies change.
 func AddUsage(tx *gorm.DB, change UsageChange) error {
-	err := tx.Exec(addUsageStatement, change.UserID, change.Month, change.Plan, change.FreeTransfers, change.FreeATM, change.SentMinor).Error
-	if err != nil {
+	if err := tx.Exec("?", change.BuildStatement()).Error; err != nil {
 		return fmt.Errorf("add usage user_id=%s month=%s: %w", change.UserID, change.Month, err)
 	}
 	return nil

@@ -26,8 +26,8 @@ func CreateClosingPayout(tx *gorm.DB, account *ledger.Account, beneficiaryID uui
 	if err != nil {
 		return Execution{}, err
 	}
-	execution, err := postPayment(tx, draft, account, nil, now)
-	if err != nil {
+	execution, entry := buildPayment(draft, account, nil, now)
+	if err := ledger.PostEntry(tx, entry); err != nil {
 		return Execution{}, err
 	}
 	if err := tx.Create(&execution.Transfer).Error; err != nil {

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/database"
 	"florin/server/internal/ledger"
@@ -14,10 +15,7 @@ import (
 	"florin/server/internal/plan"
 )
 
-const (
-	draftLifetime   = 120 * time.Second
-	duplicateWindow = 10 * time.Minute
-)
+const draftLifetime = 120 * time.Second
 
 // DraftRequest holds the member's input. Each Type reads only its own fields; the others are zero.
 type DraftRequest struct {
@@ -37,7 +35,7 @@ type Review struct {
 	BalanceAfterMinor int64
 	// Usage is set when the fee depends on the free transfers. It does not count this transfer.
 	Usage *plan.Usage
-	// DuplicateSentAt is when the same payee got the same amount, if within duplicateWindow.
+	// DuplicateSentAt is when the same payee got the same amount, if within the last 10 minutes.
 	DuplicateSentAt *time.Time
 }
 
@@ -76,14 +74,8 @@ func (s *Service) CreateDraft(ctx context.Context, accountID uuid.UUID, request 
 		return Transfer{}, Review{}, err
 	}
 	review.BalanceAfterMinor = sender.BalanceMinor - draft.TotalMinor()
-	if review.DuplicateSentAt, err = findDuplicateTime(db, &draft, now); err != nil {
-		return Transfer{}, Review{}, err
-	}
-
-	if err := db.Create(&draft).Error; err != nil {
-		return Transfer{}, Review{}, fmt.Errorf("create draft account_id=%s: %w", accountID, err)
-	}
-	return draft, review, nil
+	review.DuplicateSentAt, err = insertDraft(db, draft)
+	return draft, review, err
 }
 
 func newDraft(accountID uuid.UUID, transferType Type, now time.Time) Transfer {
@@ -119,13 +111,21 @@ func checkPayeeAllowed(db *gorm.DB, sender member, payee Payee, now time.Time) e
 	return restrictionErr
 }
 
-func findDuplicateTime(db *gorm.DB, draft *Transfer, now time.Time) (*time.Time, error) {
-	var sentAt *time.Time
-	err := db.Raw(`SELECT max(submitted_at) FROM transfers
-		WHERE account_id = ? AND submitted_at >= ? AND payee_key = ? AND amount_minor = ? AND status <> 'failed'`,
-		draft.AccountID, now.Add(-duplicateWindow), draft.Payee.Key, draft.AmountMinor).Row().Scan(&sentAt)
-	if err != nil {
-		return nil, fmt.Errorf("find duplicate transfer account_id=%s: %w", draft.AccountID, err)
+const duplicateSentAtColumn = `(
+	SELECT max(earlier.submitted_at) FROM transfers AS earlier
+	WHERE earlier.account_id = transfers.account_id AND earlier.submitted_at >= transfers.created_at - interval '10 minutes'
+		AND earlier.payee_key = transfers.payee_key AND earlier.amount_minor = transfers.amount_minor AND earlier.status <> 'failed'
+) AS duplicate_sent_at`
+
+// insertDraft stores draft and, in the same round trip, finds Review.DuplicateSentAt.
+func insertDraft(db *gorm.DB, draft Transfer) (duplicateSentAt *time.Time, err error) {
+	row := struct {
+		Transfer        `gorm:"embedded"`
+		DuplicateSentAt *time.Time `gorm:"->"`
+	}{Transfer: draft}
+	returning := clause.Returning{Columns: []clause.Column{{Name: duplicateSentAtColumn, Raw: true}}}
+	if err := db.Table("transfers").Clauses(returning).Create(&row).Error; err != nil {
+		return nil, fmt.Errorf("create draft account_id=%s: %w", draft.AccountID, err)
 	}
-	return sentAt, nil
+	return row.DuplicateSentAt, nil
 }

@@ -3,8 +3,6 @@ package transfer
 import (
 	"time"
 
-	"gorm.io/gorm"
-
 	"florin/server/internal/database"
 	"florin/server/internal/ledger"
 )
@@ -16,9 +14,9 @@ var debitKinds = map[Type]ledger.Kind{
 	TypeWorld:  ledger.KindWorld,
 }
 
-// postPayment debits the sender. It credits a Florin recipient in the same entry, which completes
+// buildPayment returns the entry that debits the sender. It credits a Florin recipient too, which completes
 // the transfer; without one, the money waits in suspense for the result of the payout.
-func postPayment(tx *gorm.DB, transfer Transfer, sender, recipient *ledger.Account, now time.Time) (Execution, error) {
+func buildPayment(transfer Transfer, sender, recipient *ledger.Account, now time.Time) (Execution, ledger.Entry) {
 	debit := newDebit(&transfer, now)
 	transfer.TransactionID, transfer.SubmittedAt = &debit.ID, &now
 	entry := ledger.Entry{
@@ -32,7 +30,7 @@ func postPayment(tx *gorm.DB, transfer Transfer, sender, recipient *ledger.Accou
 		transfer.Status, debit.Status = StatusSubmitted, ledger.StatusPending
 		transfer.NextCheckAt = new(now.Add(PayoutCheckInterval))
 		entry.SystemMovements = []ledger.SystemMovement{{Book: ledger.BookSuspense, Currency: transfer.SendCurrency, AmountMinor: transfer.NetMinor()}}
-		return Execution{Transfer: transfer}, ledger.PostEntry(tx, entry)
+		return Execution{Transfer: transfer}, entry
 	}
 
 	transfer.Status, debit.Status = StatusCompleted, ledger.StatusCompleted
@@ -46,7 +44,7 @@ func postPayment(tx *gorm.DB, transfer Transfer, sender, recipient *ledger.Accou
 			{Book: ledger.BookExchange, Currency: transfer.ReceiveCurrency, AmountMinor: -transfer.ReceiveAmountMinor},
 		}
 	}
-	return Execution{Transfer: transfer, credit: credit}, ledger.PostEntry(tx, entry)
+	return Execution{Transfer: transfer, credit: credit}, entry
 }
 
 func newDebit(transfer *Transfer, now time.Time) *ledger.Transaction {

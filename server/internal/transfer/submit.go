@@ -3,12 +3,12 @@ package transfer
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"florin/server/internal/apperror"
 	"florin/server/internal/database"
@@ -63,7 +63,7 @@ func (s *Service) SubmitTransfer(ctx context.Context, accountID uuid.UUID, submi
 	return execution.Transfer, nil
 }
 
-// lockSubmittedDraft takes the row lock that expiry and settlement also take, before any account lock.
+// lockSubmittedDraft takes the row lock that expiry also takes, before any account lock.
 func lockSubmittedDraft(tx *gorm.DB, accountID uuid.UUID, submission Submission) (Transfer, error) {
 	var row struct {
 		Transfer  `gorm:"embedded"`
@@ -133,16 +133,16 @@ func executeDraft(tx *gorm.DB, draft Transfer, now time.Time) (Execution, error)
 	if draft.usesAllowance() && draft.FeeMinor == 0 {
 		usageChange.FreeTransfers = 1
 	}
-	if err := plan.AddUsage(tx, usageChange); err != nil {
-		return Execution{}, err
-	}
 	draft.UsagePlan = usage.Plan
 
-	execution, err := postPayment(tx, draft, sender, recipient, now)
-	if err != nil {
-		return Execution{}, err
+	execution, entry := buildPayment(draft, sender, recipient, now)
+	entry.RelatedWrites = []clause.Expr{usageChange.BuildStatement(), buildSubmissionUpdate(&execution.Transfer)}
+	err = ledger.PostEntry(tx, entry)
+	// Two drafts that are submitted together with one key both pass lockSubmittedDraft.
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.ConstraintName == "transfers_idempotency_key" {
+		return Execution{}, newKeyUsedError()
 	}
-	return execution, saveSubmission(tx, &execution.Transfer)
+	return execution, err
 }
 
 // lockParties locks the sender and, if the payee has one, the payee's Florin account.
@@ -159,19 +159,11 @@ func lockParties(tx *gorm.DB, transfer *Transfer) (sender, recipient *ledger.Acc
 	return accounts[transfer.AccountID], accounts[*recipientID], checkCanReceive(accounts[*recipientID])
 }
 
-func saveSubmission(tx *gorm.DB, transfer *Transfer) error {
-	err := tx.Exec(`UPDATE transfers SET status = ?, idempotency_key = ?, transaction_id = ?, usage_plan = ?,
+func buildSubmissionUpdate(transfer *Transfer) clause.Expr {
+	return gorm.Expr(`UPDATE transfers SET status = ?, idempotency_key = ?, transaction_id = ?, usage_plan = ?,
 		submitted_at = ?, next_check_at = ?, completed_at = ? WHERE id = ?`,
 		transfer.Status, transfer.IdempotencyKey, transfer.TransactionID, transfer.UsagePlan,
-		transfer.SubmittedAt, transfer.NextCheckAt, transfer.CompletedAt, transfer.ID).Error
-	// Two drafts that are submitted together with one key both pass lockSubmittedDraft.
-	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.ConstraintName == "transfers_idempotency_key" {
-		return newKeyUsedError()
-	}
-	if err != nil {
-		return fmt.Errorf("save submission id=%s: %w", transfer.ID, err)
-	}
-	return nil
+		transfer.SubmittedAt, transfer.NextCheckAt, transfer.CompletedAt, transfer.ID)
 }
 
 // Dispatch notifies both parties of a committed execution, or enqueues its payout.

@@ -109,7 +109,20 @@ describe('session', () => {
     await signOutFromLockScreen(environment);
 
     const [request] = environment.server.getRequests('post', '/signout');
-    expect(request?.headers.authorization).toBe('Bearer test-access-token');
+    expect(request?.body).toEqual({ accessToken: 'test-access-token' });
+  });
+
+  it('revokes a session that ended offline once the device is online', async () => {
+    const environment = await renderWithCachedHome();
+    await act(async () => environment.device.update({ isOnline: false }));
+    await signOutFromLockScreen(environment);
+    await restartApp(environment);
+
+    await act(async () => environment.device.update({ isOnline: true }));
+
+    const [request] = environment.server.getRequests('post', '/signout');
+    expect(request?.body).toEqual({ accessToken: 'test-access-token' });
+    expect([...environment.credentialStore.items]).toEqual([]);
   });
 
   it('shows nothing of the previous user to the next one', async () => {

@@ -4,6 +4,7 @@ import { AppProviders } from './AppProviders';
 import { LockGate } from './components/lock/components/LockGate';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Services } from './services';
+import { PendingSignOutWatcher } from './store/PendingSignOutWatcher';
 import { colors } from './theme';
 
 interface AppProps {
@@ -18,6 +19,7 @@ export function App({ services }: AppProps) {
         <LockGate>
           <AppNavigator />
         </LockGate>
+        <PendingSignOutWatcher />
       </AppProviders>
     </View>
   );

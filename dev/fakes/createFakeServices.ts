@@ -78,6 +78,9 @@ export function createFakeServices(
         records.sharedFiles.push(file);
         return 'shared';
       },
+      async deleteSharedFiles() {
+        records.sharedFiles = [];
+      },
     },
     storage: environment.storage,
   };

@@ -35,5 +35,8 @@ export function createFakeNotifications(
       deliverPress();
       return device.subscribe(deliverPress);
     },
+    async dismissAll() {
+      device.update({ pressedNotification: null });
+    },
   };
 }

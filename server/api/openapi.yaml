@@ -798,10 +798,17 @@ paths:
     post:
       operationId: signOut
       tags: [ auth ]
-      summary: Revoke the current session
+      summary: Revoke the session of an access token
+      description: The token may have expired, so that the app can report a sign-out that happened offline.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignOutRequest' }
       responses:
         '204':
-          description: The session is revoked.
+          description: The token identifies no session any more. An invalid token gets the same reply.
         default: { $ref: '#/components/responses/Error' }
   /confirmation-keys:
     post:
@@ -2148,6 +2155,12 @@ components:
       required: [ refreshToken ]
       properties:
         refreshToken: { $ref: '#/components/schemas/AuthToken' }
+    SignOutRequest:
+      type: object
+      additionalProperties: false
+      required: [ accessToken ]
+      properties:
+        accessToken: { $ref: '#/components/schemas/AuthToken' }
     KeyRegistration:
       type: object
       additionalProperties: false

@@ -44,17 +44,6 @@ export class ApiClient {
     this.sessionAbort = new AbortController();
   }
 
-  /** Revokes the session on the server. It uses a client of its own, which `closeSession` does not abort. */
-  async revokeSession(): Promise<void> {
-    const client = new ApiClient({
-      ...this.options,
-      onTokensRefreshed: async () => {},
-      onSessionRevoked: () => {},
-    });
-    client.tokens = this.tokens;
-    await client.send({ method: 'POST', path: '/signout' });
-  }
-
   /**
    * Sends `request`, with `confirmation` as its X-Confirmation header. It is
    * repeated only after a 401, which the server returns before it executes anything.

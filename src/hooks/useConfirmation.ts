@@ -7,6 +7,7 @@ import { usePromptForCode } from '../components/lock/components/ConfirmationProv
 import { useEnabledBiometrics } from '../components/lock/hooks/useEnabledBiometrics';
 import { buildConfirmationMessage, signWithCodeKey } from '../security/signing';
 import { useAppStore } from '../store/hooks';
+import { rollBackCodeChange } from '../store/keyThunks';
 import { signWithBiometrics } from '../store/lockThunks';
 import { createUuid } from '../utils/createUuid';
 import { useApiClient } from './useApiClient';
@@ -58,7 +59,12 @@ export function useConfirmation() {
         }
       }
       const codeKey = await promptForCode(reason);
-      return codeKey && signWithCodeKey(request, nonce, codeKey);
+      if (codeKey === null) {
+        return null;
+      }
+      // A failure here says nothing about `request`, which reports its own outcome.
+      await store.dispatch(rollBackCodeChange(codeKey)).catch(() => {});
+      return signWithCodeKey(request, nonce, codeKey);
     },
     [promptForCode, store, t]
   );

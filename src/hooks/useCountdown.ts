@@ -16,7 +16,7 @@ export function useTimedValue<Value extends number | boolean>(
   return useSyncExternalStore(subscribeToTicks, getValue);
 }
 
-export function calculateSecondsLeft(deadlineMs: number, nowMs: number) {
+function calculateSecondsLeft(deadlineMs: number, nowMs: number) {
   return Math.max(0, Math.ceil((deadlineMs - nowMs) / 1000));
 }
 

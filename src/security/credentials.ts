@@ -6,6 +6,11 @@ export interface SecurityPrefs extends LockPrefs {
   /** Base64. Random, and the key of `codeHash` and of the code key. */
   deviceSecret: string;
   codeHash: string;
+  /**
+   * Set while the outcome of a code change is unknown: the X-Confirmation header,
+   * signed with the new code, of the request that restores the current code.
+   */
+  codeRollbackConfirmation?: string;
 }
 
 /** Everything that the app keeps in the keychain, by item name. */
@@ -16,6 +21,31 @@ interface Credentials {
   securityPrefs: SecurityPrefs;
   /** Base64. The key of `EncryptedStorage`. */
   storageKey: string;
+  /** The access token of an ended session that the server has not revoked yet. */
+  pendingSignOut: string;
+}
+
+export function removeCredential(
+  credentialStore: KeyValueStore,
+  name: keyof Credentials
+): Promise<void> {
+  return credentialStore.removeItem(name);
+}
+
+/** Removes every item but `pendingSignOut`. */
+export async function removeSessionCredentials(
+  credentialStore: KeyValueStore
+): Promise<void> {
+  // `tokens` goes first: without `securityPrefs`, it would restore a session that has no lock.
+  const names = [
+    'tokens',
+    'enrollmentToken',
+    'securityPrefs',
+    'storageKey',
+  ] as const;
+  for (const name of names) {
+    await removeCredential(credentialStore, name);
+  }
 }
 
 export async function loadCredential<Name extends keyof Credentials>(

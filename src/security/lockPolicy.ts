@@ -11,6 +11,14 @@ export interface Attempts {
   failedAttempts: number;
   /** The end of the lockout on the device's clock, in Unix milliseconds. */
   lockedUntilMs: number | null;
+  /** The same on the server's clock, if that was known when the lockout started. */
+  serverLockedUntilMs: number | null;
+}
+
+/** The current time in Unix milliseconds. `serverMs` is null until the first response since the app started. */
+export interface CurrentTime {
+  deviceMs: number;
+  serverMs: number | null;
 }
 
 export interface LockPrefs extends Attempts {
@@ -18,7 +26,11 @@ export interface LockPrefs extends Attempts {
   autoLockSec: AutoLockSec;
 }
 
-export const NO_ATTEMPTS: Attempts = { failedAttempts: 0, lockedUntilMs: null };
+export const NO_ATTEMPTS: Attempts = {
+  failedAttempts: 0,
+  lockedUntilMs: null,
+  serverLockedUntilMs: null,
+};
 
 export const DEFAULT_LOCK_PREFS: LockPrefs = {
   ...NO_ATTEMPTS,
@@ -26,17 +38,35 @@ export const DEFAULT_LOCK_PREFS: LockPrefs = {
   autoLockSec: 60,
 };
 
-export function addFailedAttempt(attempts: Attempts, nowMs: number): Attempts {
+export function addFailedAttempt(
+  attempts: Attempts,
+  now: CurrentTime
+): Attempts {
   const failedAttempts = attempts.failedAttempts + 1;
-  const startsLockout = failedAttempts === LOCKOUT_ATTEMPT_COUNT;
+  if (failedAttempts !== LOCKOUT_ATTEMPT_COUNT) {
+    return { ...NO_ATTEMPTS, failedAttempts };
+  }
   return {
     failedAttempts,
-    lockedUntilMs: startsLockout ? nowMs + LOCKOUT_MS : null,
+    lockedUntilMs: now.deviceMs + LOCKOUT_MS,
+    serverLockedUntilMs:
+      now.serverMs === null ? null : now.serverMs + LOCKOUT_MS,
   };
 }
 
-export function isLockedOut({ lockedUntilMs }: Attempts, nowMs: number) {
-  return lockedUntilMs !== null && nowMs < lockedUntilMs;
+/** Prefers the server's clock, which the holder of the phone cannot change. */
+export function calculateLockoutLeftMs(
+  { lockedUntilMs, serverLockedUntilMs }: Attempts,
+  { deviceMs, serverMs }: CurrentTime
+): number {
+  if (serverLockedUntilMs !== null && serverMs !== null) {
+    return Math.max(0, serverLockedUntilMs - serverMs);
+  }
+  return lockedUntilMs === null ? 0 : Math.max(0, lockedUntilMs - deviceMs);
+}
+
+export function isLockedOut(attempts: Attempts, now: CurrentTime): boolean {
+  return calculateLockoutLeftMs(attempts, now) > 0;
 }
 
 /** Whether `code` is an ascending or descending run, or repeats a block of up to three digits. */

@@ -22,4 +22,6 @@ export interface Notifications {
    * such as the one that launched the app, goes to the next subscriber.
    */
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
+  /** Removes the app's notifications from the system's notification list. */
+  dismissAll(): Promise<void>;
 }

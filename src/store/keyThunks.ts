@@ -53,30 +53,62 @@ export function registerFirstKeys(keys: FirstKeys): AppThunk {
   };
 }
 
-/** Replaces the code on the server, then on the device. It is safe to repeat after a lost reply. */
+function buildCodeKeyRequest(codeKey: string): ApiRequest {
+  return { method: 'PUT', path: '/confirmation-keys/code', body: { codeKey } };
+}
+
+/** Replaces the code on the server, then on the device. After a failure, the current code still applies. */
 export function changeCode(currentCodeKey: string, newCode: string): AppThunk {
   return async (dispatch, _getState, { client, services }) => {
+    await dispatch(rollBackCodeChange(currentCodeKey));
     const { deviceSecret } = await loadSecurityPrefs(services.credentialStore);
     const newCodeKey = deriveCodeKey(deviceSecret, newCode);
-    const request: ApiRequest = {
-      method: 'PUT',
-      path: '/confirmation-keys/code',
-      body: { codeKey: newCodeKey },
-    };
-    const sendSignedWith = (codeKey: string) =>
-      client.send(request, signWithCodeKey(request, createUuid(), codeKey));
 
+    // The new key is never stored, so the rollback is signed in advance.
+    const codeRollbackConfirmation = signWithCodeKey(
+      buildCodeKeyRequest(currentCodeKey),
+      createUuid(),
+      newCodeKey
+    );
+    await dispatch(updateSecurityPrefs({ codeRollbackConfirmation }));
+
+    const request = buildCodeKeyRequest(newCodeKey);
+    await client.send(
+      request,
+      signWithCodeKey(request, createUuid(), currentCodeKey)
+    );
+    await dispatch(
+      updateSecurityPrefs({
+        codeHash: deriveCodeHash(deviceSecret, newCode),
+        codeRollbackConfirmation: undefined,
+      })
+    );
+  };
+}
+
+/** Restores `currentCodeKey` on the server if a code change was interrupted, and otherwise does nothing. */
+export function rollBackCodeChange(currentCodeKey: string): AppThunk {
+  return async (dispatch, _getState, { client, services }) => {
+    const { codeRollbackConfirmation } = await loadSecurityPrefs(
+      services.credentialStore
+    );
+    if (codeRollbackConfirmation === undefined) {
+      return;
+    }
     try {
-      await sendSignedWith(currentCodeKey);
+      await client.send(
+        buildCodeKeyRequest(currentCodeKey),
+        codeRollbackConfirmation
+      );
     } catch (error) {
-      if (convertToApiError(error).code !== 'invalid_signature') {
+      // A refused signature means that the server does not have the new key.
+      const { code } = convertToApiError(error);
+      if (code !== 'invalid_signature' && code !== 'nonce_reused') {
         throw error;
       }
-      // An earlier attempt may have replaced the key although its reply was lost.
-      await sendSignedWith(newCodeKey);
     }
     await dispatch(
-      updateSecurityPrefs({ codeHash: deriveCodeHash(deviceSecret, newCode) })
+      updateSecurityPrefs({ codeRollbackConfirmation: undefined })
     );
   };
 }

@@ -28,6 +28,7 @@ export const lockSlice = createSlice({
           autoLockSec: prefs.autoLockSec,
           failedAttempts: prefs.failedAttempts,
           lockedUntilMs: prefs.lockedUntilMs,
+          serverLockedUntilMs: prefs.serverLockedUntilMs,
         },
       }),
       reducer(state, action: PayloadAction<LockPrefs>) {

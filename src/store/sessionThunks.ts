@@ -1,6 +1,11 @@
 import { api } from '../api/api';
 import type { Schema } from '../api/types';
-import { loadCredential, saveCredential } from '../security/credentials';
+import {
+  loadCredential,
+  removeCredential,
+  removeSessionCredentials,
+  saveCredential,
+} from '../security/credentials';
 import { clearPreviousInstallation } from '../security/installation';
 import { SIGN_OUT_ATTEMPT_COUNT } from '../security/lockPolicy';
 import type { AppThunk } from './createAppStore';
@@ -54,15 +59,42 @@ export function startSession(grant: Schema<'SessionGrant'>): AppThunk {
     client.openSession(tokens);
     dispatch(userReceived(user));
     dispatch(sessionStarted());
+    // The server is reachable now, and the next sign-out would overwrite the item.
+    dispatch(sendPendingSignOut());
   };
 }
 
-/** Ends the session on the device at once, and on the server if it is reachable. */
+/** Ends the session on the device at once, and on the server as soon as it is reachable. */
 export function signOut(reason: SignOutReason): AppThunk {
-  return (dispatch, _getState, { client }) => {
-    // A failure leaves a session whose tokens no longer exist anywhere.
-    client.revokeSession().catch(() => {});
-    return dispatch(endSession(reason));
+  return async (dispatch, _getState, { client, services }) => {
+    const accessToken = client.getAccessToken();
+    await Promise.all([
+      accessToken &&
+        saveCredential(services.credentialStore, 'pendingSignOut', accessToken),
+      dispatch(endSession(reason)),
+    ]);
+    dispatch(sendPendingSignOut());
+  };
+}
+
+/** Revokes the session of the last sign-out, if the server has not done so yet. It never rejects. */
+export function sendPendingSignOut(): AppThunk {
+  return async (_dispatch, _getState, { client, services }) => {
+    const { credentialStore } = services;
+    try {
+      const accessToken = await loadCredential(
+        credentialStore,
+        'pendingSignOut'
+      );
+      if (accessToken === null) {
+        return;
+      }
+      const body: Schema<'SignOutRequest'> = { accessToken };
+      await client.send({ method: 'POST', path: '/signout', body });
+      await removeCredential(credentialStore, 'pendingSignOut');
+    } catch {
+      // The item stays in the keychain, and `PendingSignOutWatcher` tries again.
+    }
   };
 }
 
@@ -79,9 +111,11 @@ export function endSession(reason: SignOutReason): AppThunk {
 function eraseSessionData(): AppThunk {
   return async (_dispatch, _getState, { services, encryptedStorage }) => {
     await Promise.all([
-      services.credentialStore.clear(),
+      removeSessionCredentials(services.credentialStore),
       encryptedStorage.erase(),
       services.biometrics.deleteKey(),
+      services.notifications.dismissAll(),
+      services.share.deleteSharedFiles(),
     ]);
   };
 }

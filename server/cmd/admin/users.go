@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,7 +13,8 @@ import (
 )
 
 func (t *tool) findUser(_ context.Context, args []string) error {
-	contact, err := normalizeContact(args[0])
+	// Without a country, a phone number needs its calling code.
+	contact, err := user.NormalizeContact(args[0], "")
 	if err != nil {
 		return err
 	}
@@ -46,14 +46,6 @@ func (t *tool) listAuditRecords(_ context.Context, args []string) error {
 
 func (t *tool) addAuditRecord(tx *gorm.DB, action audit.Action, userID *uuid.UUID, detail string) error {
 	return audit.AddRecord(tx, audit.Record{Operator: t.Operator, Action: action, UserID: userID, Detail: detail, CreatedAt: t.clock.Now()})
-}
-
-// normalizeContact accepts an e-mail address, or a phone number with its calling code.
-func normalizeContact(input string) (string, error) {
-	if strings.Contains(input, "@") {
-		return user.NormalizeEmail(input)
-	}
-	return user.NormalizePhone(input, "")
 }
 
 func parseUserID(text string) (uuid.UUID, error) {

@@ -124,7 +124,7 @@ func (s *Service) countSignatureFailure(ctx context.Context, principal Principal
 		return fmt.Errorf("count signature failure session_id=%s: %w", principal.SessionID, err)
 	}
 	if failureCount >= maxSignatureFailureCount {
-		if err := s.revokeCompromisedSession(ctx, principal.UserID, principal.SessionID); err != nil {
+		if err := s.revokeSessionIfActive(ctx, principal.UserID, principal.SessionID); err != nil {
 			return err
 		}
 	}

@@ -58,10 +58,10 @@ func HasUsedDevice(db *gorm.DB, userID uuid.UUID, deviceHash []byte) (bool, erro
 	return matchCount > 0, nil
 }
 
-func rememberDevice(tx *gorm.DB, userID uuid.UUID, device Device) error {
+func recordKnownDevice(tx *gorm.DB, userID uuid.UUID, device Device) error {
 	err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&knownDevice{UserID: userID, DeviceHash: device.Hash}).Error
 	if err != nil {
-		return fmt.Errorf("remember device user_id=%s: %w", userID, err)
+		return fmt.Errorf("record known device user_id=%s: %w", userID, err)
 	}
 	return nil
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -12,6 +13,23 @@ import (
 	"florin/server/internal/notification"
 	"florin/server/internal/otp"
 )
+
+// SignOut ends the session of accessToken, even after the token has expired: a phone that signs out
+// offline then needs to keep no usable credential. An invalid token or an ended session is not an error.
+func (s *Service) SignOut(ctx context.Context, accessToken string) error {
+	sessionID, _, err := s.parseToken(accessTokenType, accessToken, jwt.WithoutClaimsValidation())
+	if err != nil {
+		return nil //nolint:nilerr // An invalid token identifies no session.
+	}
+	var sessions []session
+	if err := s.DB.WithContext(ctx).Select("user_id").Find(&sessions, "id = ?", sessionID).Error; err != nil {
+		return fmt.Errorf("get session session_id=%s: %w", sessionID, err)
+	}
+	if len(sessions) == 0 {
+		return nil
+	}
+	return s.revokeSessionIfActive(ctx, sessions[0].UserID, sessionID)
+}
 
 // RevokeSession ends one session of a user, or returns a not-found error.
 func (s *Service) RevokeSession(ctx context.Context, userID, sessionID uuid.UUID) error {
@@ -48,8 +66,8 @@ func (s *Service) PublishRevocations(ctx context.Context, userID uuid.UUID, sess
 	}
 }
 
-// revokeCompromisedSession runs even if the caller disconnects, and accepts a session that is already gone.
-func (s *Service) revokeCompromisedSession(ctx context.Context, userID, sessionID uuid.UUID) error {
+// revokeSessionIfActive runs even if the caller disconnects, and accepts a session that is already gone.
+func (s *Service) revokeSessionIfActive(ctx context.Context, userID, sessionID uuid.UUID) error {
 	err := s.RevokeSession(context.WithoutCancel(ctx), userID, sessionID)
 	if apperror.GetCode(err) == apperror.CodeNotFound {
 		return nil

@@ -39,7 +39,7 @@ type Grant struct {
 	User            user.User
 }
 
-// OpenSession creates a session on device and remembers the device.
+// OpenSession creates a session on device and records the device as known.
 func (s *Service) OpenSession(tx *gorm.DB, u user.User, device Device, now time.Time) (Grant, error) {
 	grant := Grant{SessionID: database.NewID(), User: u}
 	var err error
@@ -62,7 +62,7 @@ func (s *Service) OpenSession(tx *gorm.DB, u user.User, device Device, now time.
 	if err != nil {
 		return Grant{}, fmt.Errorf("create session user_id=%s: %w", u.ID, err)
 	}
-	return grant, rememberDevice(tx, u.ID, device)
+	return grant, recordKnownDevice(tx, u.ID, device)
 }
 
 // Refresh rotates the tokens of a session. The previous refresh token works once more, because the
@@ -87,7 +87,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (TokenPair, 
 	case errors.Is(err, gorm.ErrRecordNotFound):
 		return TokenPair{}, newSessionRevokedError()
 	case errors.Is(err, errRefreshTokenReused):
-		if err := s.revokeCompromisedSession(ctx, current.UserID, sessionID); err != nil {
+		if err := s.revokeSessionIfActive(ctx, current.UserID, sessionID); err != nil {
 			return TokenPair{}, err
 		}
 		return TokenPair{}, newSessionRevokedError()

@@ -6,6 +6,8 @@ import (
 	"testing"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -106,10 +108,47 @@ func TestSignOut_StopsBothTokensAtOnce(t *testing.T) {
 	t.Parallel()
 	env, member := createMember(t)
 
-	env.Send(member, http.MethodPost, "/signout", nil).RequireSuccess()
+	env.SignOut(member.AccessToken)
 
 	env.Get(member, "/me").RequireError(401, "unauthorized")
 	refreshTokens(env, member.RefreshToken).RequireError(401, "unauthorized")
+}
+
+// signExpiredAccessToken returns an access token for sessionID that expired a day ago.
+func signExpiredAccessToken(t *testing.T, sessionID uuid.UUID, signingKey []byte) string {
+	t.Helper()
+	claims := jwt.RegisteredClaims{Subject: sessionID.String(), ExpiresAt: jwt.NewNumericDate(time.Now().Add(-24 * time.Hour))}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(signingKey)
+	require.NoError(t, err)
+	return token
+}
+
+func TestSignOut_AcceptsExpiredAccessToken(t *testing.T) {
+	t.Parallel()
+	env, member := createMember(t)
+
+	env.SignOut(signExpiredAccessToken(t, member.SessionID, env.App.Services.Auth.Keyring.DeriveKey("access-token")))
+
+	env.Get(member, "/me").RequireError(401, "unauthorized")
+}
+
+func TestSignOut_IgnoresTokenWithWrongSignature(t *testing.T) {
+	t.Parallel()
+	env, member := createMember(t)
+
+	env.SignOut(signExpiredAccessToken(t, member.SessionID, make([]byte, 32)))
+
+	env.Get(member, "/me").RequireSuccess()
+}
+
+func TestSignOut_SucceedsForRevokedSession(t *testing.T) {
+	t.Parallel()
+	env, member := createMember(t)
+	env.SignOut(member.AccessToken)
+
+	response := env.Send(nil, http.MethodPost, "/signout", apigen.SignOutRequest{AccessToken: member.AccessToken})
+
+	response.RequireSuccess()
 }
 
 func TestDeleteExpiredSessions_RemovesSessionPastRefreshLifetime(t *testing.T) {

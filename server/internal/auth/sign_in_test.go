@@ -105,7 +105,7 @@ func TestSignIn_ReportsNewDeviceByEmail(t *testing.T) {
 func TestSignIn_DoesNotReportDeviceKnownBeforeSignOut(t *testing.T) {
 	t.Parallel()
 	env, member := createMember(t)
-	env.Send(member, http.MethodPost, "/signout", nil).RequireSuccess()
+	env.SignOut(member.AccessToken)
 
 	env.SignIn(member, "first-phone")
 

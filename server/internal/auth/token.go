@@ -44,11 +44,10 @@ func (s *Service) signToken(kind tokenType, subject uuid.UUID, tokenID string) (
 	return token, nil
 }
 
-func (s *Service) parseToken(kind tokenType, token string) (subject uuid.UUID, tokenID string, err error) {
+func (s *Service) parseToken(kind tokenType, token string, options ...jwt.ParserOption) (subject uuid.UUID, tokenID string, err error) {
 	var claims jwt.RegisteredClaims
-	_, err = jwt.ParseWithClaims(token, &claims,
-		func(*jwt.Token) (any, error) { return s.getSigningKey(kind), nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithStrictDecoding())
+	options = append(options, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithStrictDecoding())
+	_, err = jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.getSigningKey(kind), nil }, options...)
 	if err != nil {
 		return uuid.Nil, "", fmt.Errorf("parse %s: %w", kind.name, err)
 	}

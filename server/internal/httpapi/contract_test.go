@@ -88,7 +88,7 @@ func TestContract_ListsOnlyTheExpectedPublicOperations(t *testing.T) {
 
 	assert.ElementsMatch(t, []string{
 		"getReadiness", "getLiveness", "getServiceInfo", "signUp", "signIn", "verifyOtp", "resendOtp",
-		"changeOtpDestination", "refreshTokens", "startPasswordReset", "resetPassword", "reportLostPhone",
+		"changeOtpDestination", "refreshTokens", "signOut", "startPasswordReset", "resetPassword", "reportLostPhone",
 	}, operationIDs)
 }
 

@@ -83,13 +83,13 @@ func (h *Handlers) authenticateSocket(ctx context.Context, connection *websocket
 	if err != nil {
 		return auth.Principal{}, err
 	}
-	var greeting struct {
+	var firstMessage struct {
 		AccessToken string `json:"accessToken"`
 	}
-	if err := json.Unmarshal(payload, &greeting); err != nil {
+	if err := json.Unmarshal(payload, &firstMessage); err != nil {
 		return auth.Principal{}, apperror.Unauthorized(apperror.CodeUnauthorized, "first message is not JSON")
 	}
-	return h.Auth.Authenticate(ctx, greeting.AccessToken)
+	return h.Auth.Authenticate(ctx, firstMessage.AccessToken)
 }
 
 func getRefusalCloseCode(err error) int {

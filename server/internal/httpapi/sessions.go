@@ -30,9 +30,8 @@ func (h *Handlers) RefreshTokens(ctx context.Context, request apigen.RefreshToke
 }
 
 // SignOut implements POST /signout.
-func (h *Handlers) SignOut(ctx context.Context, _ apigen.SignOutRequestObject) (apigen.SignOutResponseObject, error) {
-	principal := getPrincipal(ctx)
-	if err := h.Auth.RevokeSession(ctx, principal.UserID, principal.SessionID); err != nil {
+func (h *Handlers) SignOut(ctx context.Context, request apigen.SignOutRequestObject) (apigen.SignOutResponseObject, error) {
+	if err := h.Auth.SignOut(ctx, request.Body.AccessToken); err != nil {
 		return nil, err
 	}
 	return apigen.SignOut204Response{}, nil

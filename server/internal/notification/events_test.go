@@ -92,7 +92,7 @@ func TestEvents_CloseOnAnotherInstanceAtSignOut(t *testing.T) {
 	require.NoError(t, err)
 	socket := env.ConnectEvents(otherInstanceURL, member)
 
-	env.Send(member, http.MethodPost, "/signout", nil).RequireSuccess()
+	env.SignOut(member.AccessToken)
 
 	assert.Equal(t, 4403, socket.ReadCloseCode())
 }

@@ -126,7 +126,7 @@ func TestPush_StopsAtSignOut(t *testing.T) {
 	env, member := newMember(t)
 	registerToken(env, member, "token")
 
-	env.Send(member, http.MethodPost, "/signout", nil).RequireSuccess()
+	env.SignOut(member.AccessToken)
 
 	assert.Empty(t, pushMessage(env, member, moneyReceived))
 }

@@ -78,7 +78,7 @@ func TestEmailChange_IsCancelledBySignOut(t *testing.T) {
 	env, member := createMember(t)
 	verification := testenv.Decode[apigen.Verification](startEmailChange(env, member, "new@example.com"))
 
-	env.Send(member, http.MethodPost, "/signout", nil).RequireSuccess()
+	env.SignOut(member.AccessToken)
 
 	env.SendLatestCode(verification).RequireError(422, "verification_expired")
 }

@@ -45,6 +45,14 @@ func NormalizePhone(input, country string) (string, error) {
 	return phonenumbers.Format(number, phonenumbers.E164), nil
 }
 
+// NormalizeContact is NormalizeEmail for an input with an at sign, and NormalizePhone for any other.
+func NormalizeContact(input, country string) (string, error) {
+	if isEmail(input) {
+		return NormalizeEmail(input)
+	}
+	return NormalizePhone(input, country)
+}
+
 // FindByContact returns the user with a normalized e-mail address or phone number, or a not-found error.
 func FindByContact(db *gorm.DB, contact string) (User, error) {
 	// The second condition of each query selects the partial unique index.

@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TEST_CODE_KEY } from '../../../dev/seedDevice';
 import {
   enterCode,
   openRoute,
   renderApp,
   restartApp,
+  type TestServer,
   TestServerError,
   TestServerTimeout,
+  unlockApp,
 } from '../../../dev/testing';
 import { pressButton } from '../../../dev/testing/userActions';
 import { signWithCodeKey } from '../../security/signing';
@@ -29,6 +32,32 @@ async function submitCodeChange() {
   await enterCode();
   await enterCode(NEW_CODE);
   await enterCode(NEW_CODE);
+}
+
+/** Makes `server` check code signatures, and apply the first code change without replying. */
+function loseFirstCodeChangeReply(server: TestServer) {
+  let codeKey = TEST_CODE_KEY;
+  let isReplyLost = true;
+
+  function checkSignature(path: string, body: object, header = '') {
+    const nonce = header.split(':')[1]!;
+    const request = { method: 'PUT', path, body } as const;
+    if (header !== signWithCodeKey(request, nonce, codeKey)) {
+      throw new TestServerError(403, 'invalid_signature');
+    }
+  }
+
+  server.on('put', '/confirmation-keys/biometric', ({ path, body, headers }) =>
+    checkSignature(path, body, headers['x-confirmation'])
+  );
+  server.on('put', '/confirmation-keys/code', ({ path, body, headers }) => {
+    checkSignature(path, body, headers['x-confirmation']);
+    codeKey = body.codeKey;
+    if (isReplyLost) {
+      isReplyLost = false;
+      throw new TestServerTimeout();
+    }
+  });
 }
 
 describe('biometrics', () => {
@@ -119,25 +148,28 @@ describe('change code', () => {
 
   it('completes on retry when the first reply was lost', async () => {
     const { server } = await renderSecuritySettings();
-    const path = '/confirmation-keys/code';
-    server.on('put', path, () => {
-      throw new TestServerTimeout();
-    });
+    loseFirstCodeChangeReply(server);
     await submitCodeChange();
-    server.on('put', path, ({ body, headers }) => {
-      const header = headers['x-confirmation']!;
-      const request = { method: 'PUT', path, body } as const;
-      if (
-        header !== signWithCodeKey(request, header.split(':')[1]!, body.codeKey)
-      ) {
-        throw new TestServerError(403, 'invalid_signature');
-      }
-    });
 
     await pressButton('Retry');
 
     expect(
       await screen.findByText('Your code has been changed')
     ).toBeOnTheScreen();
+  });
+
+  it('confirms with the old code after a lost reply and a restart', async () => {
+    const environment = await renderSecuritySettings();
+    loseFirstCodeChangeReply(environment.server);
+    await submitCodeChange();
+    await screen.findByText("We couldn't save your code");
+    await restartApp(environment);
+    await unlockApp();
+    await openRoute('SecuritySettings');
+
+    fireEvent(getBiometricSwitch(), 'valueChange', true);
+    await enterCode();
+
+    await waitFor(() => expect(getBiometricSwitch()).toBeChecked());
   });
 });

@@ -105,6 +105,22 @@ describe('SetAppLockScreen', () => {
     expect(second).toEqual(first);
   });
 
+  it('leads to sign-in when the token has expired and the session already has a key', async () => {
+    const { server } = await renderSetAppLock(null);
+    server.on('post', '/confirmation-keys', () => {
+      throw new TestServerError(403, 'enrollment_expired');
+    });
+    server.on('post', '/confirmation-keys/enrollment', () => {
+      throw new TestServerError(409, 'keys_already_registered');
+    });
+
+    await chooseCode();
+
+    expect(
+      await screen.findByText('Sign in to choose a new code.')
+    ).toBeOnTheScreen();
+  });
+
   it('asks for a one-time code when the enrollment token has expired', async () => {
     const { server } = await renderSetAppLock(null);
     server.on('post', '/confirmation-keys', ({ body }) => {

@@ -64,5 +64,6 @@ export function createNotifications(
       return () => tokenListeners.delete(listener);
     },
     subscribeToPresses: observePresses(),
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
   };
 }

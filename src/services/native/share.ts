@@ -8,7 +8,7 @@ const SHARED_DIRECTORY = `${Dirs.CacheDir}/shared`;
 
 /**
  * The receiving app reads a file after the share sheet has closed, so the file
- * stays until the next share or the next start.
+ * stays until the next share, the next start or a sign-out.
  */
 export async function deleteSharedFiles(): Promise<void> {
   if (await FileSystem.exists(SHARED_DIRECTORY)) {
@@ -25,6 +25,7 @@ export function createShareSheet(runWithSystemUi: SystemUiRunner): ShareSheet {
   }
 
   return {
+    deleteSharedFiles,
     shareText: (message) => openSheet({ message }),
     async shareFile({ fileName, mimeType, content }) {
       const path = `${SHARED_DIRECTORY}/${fileName}`;

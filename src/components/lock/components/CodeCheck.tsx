@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { verifyCode } from '../../../store/lockThunks';
 import { signOut } from '../../../store/sessionThunks';
 import { Button, ConfirmSheet, Screen } from '../../common';
-import { useIsLockedOut } from '../hooks/useIsLockedOut';
+import { useIsLockedOut } from '../hooks/useLockout';
 import { CodeEntry, type CodeEntryProps } from './CodeEntry';
 import { LockoutNotice } from './LockoutNotice';
 

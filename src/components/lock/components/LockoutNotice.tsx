@@ -3,22 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import {
-  calculateSecondsLeft,
-  useTimedValue,
-} from '../../../hooks/useCountdown';
-import { useServices } from '../../../services';
-import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
 import { AppText, Hero } from '../../common';
+import { useLockoutCountdown } from '../hooks/useLockout';
 
 function LockoutCountdown() {
-  const { clock } = useServices();
-  const lockedUntilMs = useAppSelector(({ lock }) => lock.lockedUntilMs ?? 0);
-  const secondsLeft = useTimedValue(() =>
-    calculateSecondsLeft(lockedUntilMs, clock.now())
-  );
+  const secondsLeft = useLockoutCountdown();
   return (
     <AppText variant="amount" align="center" role="timer">
       {formatCountdown(secondsLeft)}

@@ -36,10 +36,10 @@ export function useAutoLock(): () => void {
       const nowMs = clock.now();
       const hasClockMovedBack = nowMs < lastCheckMs - CLOCK_TOLERANCE_MS;
       const isIdle = nowMs - lastActivityMsRef.current >= IDLE_LOCK_MS;
-      const isAwayTooLong =
+      const hasBackgroundTimedOut =
         backgroundSinceMs !== null && nowMs - backgroundSinceMs >= autoLockMs;
       lastCheckMs = nowMs;
-      if (hasClockMovedBack || isIdle || isAwayTooLong) {
+      if (hasClockMovedBack || isIdle || hasBackgroundTimedOut) {
         dispatch(appLocked());
       }
     }

@@ -22,6 +22,15 @@ export function useKeyRegistration() {
   const { credentialStore } = useServices();
   const [registration, setRegistration] = useState<Registration>();
 
+  async function handleFailure(keys: FirstKeys, error: ApiError) {
+    if (error.code === 'keys_already_registered') {
+      // The app was killed between the registration and the keychain write.
+      await dispatch(signOut('forgotCode'));
+    } else {
+      setRegistration({ keys, status: 'failed', error });
+    }
+  }
+
   async function requestOneTimeCode(keys: FirstKeys) {
     try {
       const verification = await client.send<Schema<'Verification'>>({
@@ -30,11 +39,7 @@ export function useKeyRegistration() {
       });
       setRegistration({ keys, status: 'verifying', verification });
     } catch (cause) {
-      setRegistration({
-        keys,
-        status: 'failed',
-        error: convertToApiError(cause),
-      });
+      await handleFailure(keys, convertToApiError(cause));
     }
   }
 
@@ -46,11 +51,8 @@ export function useKeyRegistration() {
       const error = convertToApiError(cause);
       if (error.code === 'enrollment_expired') {
         await requestOneTimeCode(keys);
-      } else if (error.code === 'keys_already_registered') {
-        // The app was killed between the registration and the keychain write.
-        await dispatch(signOut('forgotCode'));
       } else {
-        setRegistration({ keys, status: 'failed', error });
+        await handleFailure(keys, error);
       }
     }
   }

@@ -132,7 +132,8 @@ func (s *Service) checkCode(ctx context.Context, id uuid.UUID, code string, now 
 		if !now.Before(v.SentAt.Add(codeLifetime)) {
 			return apperror.Rejected(CodeExpired, "code is older than code_lifetime=%s", codeLifetime).WithField("code")
 		}
-		if isCorrect = hmac.Equal(v.CodeHash, s.hashCode(v, code)); isCorrect {
+		// An unknown address has no phone number for the next step, so even a guessed code must fail.
+		if isCorrect = hmac.Equal(v.CodeHash, s.hashCode(v, code)) && !v.hasUnknownAddress(); isCorrect {
 			return nil
 		}
 		v.FailureCount++

@@ -53,7 +53,7 @@ var actionTexts = map[user.Language]map[Purpose]string{
 
 func renderMessage(v Verification, code string) message.Message {
 	// An unknown address also gets an e-mail, so that the reply takes as long as for an account.
-	if v.Purpose == PurposePasswordReset && v.UserID == nil {
+	if v.hasUnknownAddress() {
 		return unknownAddressTemplate.Render(message.Email, v.Email, v.Language)
 	}
 	return codeTemplate.Render(v.getChannel(), v.getDestination(), v.Language, code, actionTexts[v.Language][v.Purpose])

@@ -126,6 +126,11 @@ func (v Verification) hasNewContacts() bool {
 	return v.Purpose == PurposeSignUp || v.Purpose == PurposeEmailChange || v.Purpose == PurposePhoneChange
 }
 
+// hasUnknownAddress reports whether v is the password reset of an address that no user has.
+func (v Verification) hasUnknownAddress() bool {
+	return v.Purpose == PurposePasswordReset && v.UserID == nil
+}
+
 func (v Verification) describeStep() Step {
 	destination := v.getDestination()
 	if v.getChannel() == message.SMS && !v.hasNewContacts() {

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"florin/server/dev/devserver"
 	"florin/server/dev/testenv"
@@ -55,6 +56,16 @@ func TestPasswordReset_RepliesAlikeToUnknownAddress(t *testing.T) {
 		assert.Equal(t, []any{apigen.VerificationChannelEmail, email, 1, 2}, []any{step.Channel, step.Destination, step.Step, step.StepCount})
 		env.Send(nil, http.MethodPost, "/otp/resend", apigen.OTPResendRequest{VerificationID: step.ID}).RequireError(429, "otp_resend_too_soon")
 	}
+}
+
+func TestPasswordReset_RefusesGuessedCodeOfUnknownAddress(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	verification := testenv.Decode[apigen.Verification](startReset(env, "nobody@example.com"))
+	codeHash := env.App.Services.OTP.Keyring.Hash("otp", []byte(verification.ID.String()+"\n0\nnobody@example.com\n482913"))
+	require.NoError(t, env.DB.Exec("UPDATE verifications SET code_hash = ?", codeHash).Error)
+
+	env.SendCode(verification, "482913").RequireError(422, "otp_incorrect")
 }
 
 func TestPasswordReset_SendsNoCodeToUnknownAddress(t *testing.T) {

@@ -2,7 +2,6 @@ package transfer
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -49,7 +48,7 @@ func (s *Service) FindMember(ctx context.Context, senderID uuid.UUID, contactTex
 	if err != nil {
 		return Payee{}, "", err
 	}
-	contact, err := normalizeContact(contactText, sender.ResidenceCountry)
+	contact, err := user.NormalizeContact(contactText, sender.ResidenceCountry)
 	if err != nil {
 		return Payee{}, "", apperror.Invalid(CodeInvalidContact, "contact is neither an e-mail address nor a mobile number").WithField("contact")
 	}
@@ -65,13 +64,6 @@ func (s *Service) FindMember(ctx context.Context, senderID uuid.UUID, contactTex
 		return Payee{}, "", err
 	}
 	return getMemberPayee(db, senderID, recipient.ID)
-}
-
-func normalizeContact(text, country string) (string, error) {
-	if strings.Contains(text, "@") {
-		return user.NormalizeEmail(text)
-	}
-	return user.NormalizePhone(text, country)
 }
 
 // getMemberPayee gives the same error for a prospect and a former member as for a stranger.

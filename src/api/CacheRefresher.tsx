@@ -26,7 +26,7 @@ const STALE_TAGS: Record<LiveEvent['type'], readonly TagType[]> = {
 /** Keeps the API cache current while the app is signed in, online and in the foreground. */
 export function CacheRefresher() {
   const dispatch = useAppDispatch();
-  const { services, client, liveEventListeners } = useStoreDependencies();
+  const { services, client } = useStoreDependencies();
   const isOffline = useIsOffline();
   const isInBackground = useAppStatus() === 'background';
 
@@ -42,7 +42,6 @@ export function CacheRefresher() {
       onEvent(event) {
         // A newer server can send a type that this version of the app does not know.
         dispatch(api.util.invalidateTags([...(STALE_TAGS[event.type] ?? [])]));
-        liveEventListeners.forEach((listener) => listener(event));
       },
       // Refetching the user renews an expired token and detects a revoked session.
       onDisconnect: () => dispatch(api.util.invalidateTags(['User'])),
@@ -51,14 +50,7 @@ export function CacheRefresher() {
       disconnect();
       dispatch(api.internalActions.onOffline());
     };
-  }, [
-    client,
-    dispatch,
-    isInBackground,
-    isOffline,
-    liveEventListeners,
-    services,
-  ]);
+  }, [client, dispatch, isInBackground, isOffline, services]);
 
   return null;
 }

@@ -7,7 +7,6 @@ import { persistReducer } from 'redux-persist';
 
 import { api } from '../api/api';
 import { ApiClient } from '../api/client';
-import type { LiveEvent } from '../api/liveEvents';
 import { i18n } from '../locales/i18n';
 import { saveCredential } from '../security/credentials';
 import type { Services } from '../services';
@@ -23,7 +22,6 @@ export interface StoreDependencies {
   services: Services;
   client: ApiClient;
   encryptedStorage: EncryptedStorage;
-  liveEventListeners: Set<(event: LiveEvent) => void>;
 }
 
 function createStore(dependencies: StoreDependencies) {
@@ -84,7 +82,6 @@ export function createAppStore(services: Services) {
     services,
     client,
     encryptedStorage,
-    liveEventListeners: new Set(),
   };
   const store: AppStore = createStore(dependencies);
   return { store, dependencies };

@@ -51,6 +51,16 @@ describe('code attempts', () => {
     expect(screen.getByText('Wrong code. 3 tries left.')).toBeOnTheScreen();
   });
 
+  it('vibrates once for a wrong code', async () => {
+    const { device } = await renderApp({ session: 'locked' });
+
+    await enterWrongCodes(1);
+
+    expect(
+      device.records.hapticEffects.filter((effect) => effect === 'error')
+    ).toEqual(['error']);
+  });
+
   it('locks out after four wrong codes, a restart and one more', async () => {
     const environment = await renderApp({ session: 'locked' });
     await enterWrongCodes(4);

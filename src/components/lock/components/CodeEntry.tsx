@@ -25,7 +25,7 @@ export function CodeEntry({
   leftKey,
   onSubmit,
 }: CodeEntryProps) {
-  const { haptics, crashReporter } = useServices();
+  const { crashReporter } = useServices();
   const hasLogo = useWindowDimensions().height >= COMPACT_WINDOW_HEIGHT;
   // A ref, so that key presses within one render cannot submit twice.
   const digitsRef = useRef('');
@@ -49,7 +49,6 @@ export function CodeEntry({
       }
       try {
         if (!(await onSubmit(digitsRef.current))) {
-          haptics.trigger('error');
           setShakeCount((count) => count + 1);
         }
       } catch (cause) {
@@ -57,7 +56,7 @@ export function CodeEntry({
       }
       setDigits('');
     },
-    [crashReporter, haptics, onSubmit, setDigits]
+    [crashReporter, onSubmit, setDigits]
   );
 
   const deleteDigit = useCallback(() => {

@@ -9,7 +9,7 @@ paths:
   /healthz:
     get:
       operationId: getReadiness
-      tags: [ operations ]
+      tags: [operations]
       summary: Report whether PostgreSQL and Redis are reachable
       security: []
       responses:
@@ -19,7 +19,7 @@ paths:
   /livez:
     get:
       operationId: getLiveness
-      tags: [ operations ]
+      tags: [operations]
       summary: Report that the process serves requests
       security: []
       responses:
@@ -29,7 +29,7 @@ paths:
   /home:
     get:
       operationId: getHome
-      tags: [ account ]
+      tags: [account]
       summary: Get everything that the Home screen shows
       responses:
         '200':
@@ -41,7 +41,7 @@ paths:
   /service-info:
     get:
       operationId: getServiceInfo
-      tags: [ account ]
+      tags: [account]
       summary: Get the operator's legal name, support contact and terms address
       security: []
       responses:
@@ -54,7 +54,7 @@ paths:
   /limits:
     get:
       operationId: getLimits
-      tags: [ account ]
+      tags: [account]
       summary: Get the member's fees and this month's remaining limits
       responses:
         '200':
@@ -66,7 +66,7 @@ paths:
   /transactions/{id}:
     get:
       operationId: getTransaction
-      tags: [ transactions ]
+      tags: [transactions]
       summary: Get one transaction
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -80,7 +80,7 @@ paths:
   /transactions/{id}/category:
     patch:
       operationId: updateTransactionCategory
-      tags: [ transactions ]
+      tags: [transactions]
       summary: Change the category of a transaction
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -99,7 +99,7 @@ paths:
   /top-ups:
     post:
       operationId: createTopUp
-      tags: [ top-ups ]
+      tags: [top-ups]
       summary: Charge a debit card and credit the account once the partner confirms the charge
       description: A declined charge is a `failed` top-up, not an error. The same key and amount return the first result.
       requestBody:
@@ -117,7 +117,7 @@ paths:
   /top-ups/{idempotencyKey}:
     get:
       operationId: getTopUp
-      tags: [ top-ups ]
+      tags: [top-ups]
       summary: Get a top-up by the key that it was requested with
       parameters:
         - name: idempotencyKey
@@ -134,7 +134,7 @@ paths:
   /webhooks/charges:
     post:
       operationId: receiveChargeResult
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report the final result of a debit-card charge
       security:
         - partnerSignature: []
@@ -150,7 +150,7 @@ paths:
   /webhooks/bank-credits:
     post:
       operationId: receiveBankCredit
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report an incoming bank transfer
       security:
         - partnerSignature: []
@@ -169,7 +169,7 @@ paths:
   /transactions:
     get:
       operationId: listTransactions
-      tags: [ transactions ]
+      tags: [transactions]
       summary: List the account's transactions, newest first
       parameters:
         - name: query
@@ -203,7 +203,7 @@ paths:
   /transactions/{id}/merchant-summary:
     get:
       operationId: getMerchantSummary
-      tags: [ transactions ]
+      tags: [transactions]
       summary: Get the total spent at a transaction's merchant in the transaction's month
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -217,7 +217,7 @@ paths:
   /budget:
     get:
       operationId: getBudget
-      tags: [ budget ]
+      tags: [budget]
       summary: Get a month's spending against its budgets and against the previous month
       parameters:
         - name: month
@@ -239,7 +239,7 @@ paths:
         schema: { $ref: '#/components/schemas/BudgetScope' }
     put:
       operationId: setBudgetLimit
-      tags: [ budget ]
+      tags: [budget]
       summary: Set a monthly budget from the current month on
       requestBody:
         required: true
@@ -252,7 +252,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeBudgetLimit
-      tags: [ budget ]
+      tags: [budget]
       summary: Remove a monthly budget from the current month on
       responses:
         '204':
@@ -261,7 +261,7 @@ paths:
   /statements:
     get:
       operationId: listStatements
-      tags: [ statements ]
+      tags: [statements]
       summary: List the months that have a statement, newest first
       responses:
         '200':
@@ -273,7 +273,7 @@ paths:
   /statements/{month}:
     get:
       operationId: getStatement
-      tags: [ statements ]
+      tags: [statements]
       summary: Download a month's statement
       parameters:
         - name: month
@@ -296,7 +296,7 @@ paths:
   /account-details:
     get:
       operationId: getAccountDetailsDocument
-      tags: [ statements ]
+      tags: [statements]
       summary: Download a PDF that confirms the holder and the account number
       responses:
         '200':
@@ -308,7 +308,7 @@ paths:
   /push-token:
     put:
       operationId: registerPushToken
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Register the push token of this session's device
       requestBody:
         required: true
@@ -322,7 +322,7 @@ paths:
   /notification-preferences:
     get:
       operationId: getNotificationPreferences
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Get which optional push notifications the member receives
       responses:
         '200':
@@ -333,13 +333,14 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateNotificationPreferences
-      tags: [ notifications ]
+      tags: [notifications]
       summary: Turn optional push notifications on or off
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/NotificationPreferencesChange' }
+            schema:
+              { $ref: '#/components/schemas/NotificationPreferencesChange' }
       responses:
         '200':
           description: The updated preferences.
@@ -350,7 +351,7 @@ paths:
   /cards:
     get:
       operationId: listCards
-      tags: [ cards ]
+      tags: [cards]
       summary: Get the latest virtual and physical card
       responses:
         '200':
@@ -362,7 +363,7 @@ paths:
   /cards/physical:
     post:
       operationId: orderPhysicalCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Order a physical card and debit its fee
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -381,7 +382,7 @@ paths:
   /cards/{id}:
     patch:
       operationId: updateCardControls
-      tags: [ cards ]
+      tags: [cards]
       summary: Change the monthly limit or the payment switches
       description: Raising the limit or enabling a switch needs a confirmation.
       security:
@@ -404,7 +405,7 @@ paths:
   /cards/{id}/reveal:
     post:
       operationId: revealCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Get the full number and CVV from the partner
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -420,7 +421,7 @@ paths:
   /cards/{id}/freeze:
     post:
       operationId: freezeCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Decline new payments until the card is unfrozen
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -434,7 +435,7 @@ paths:
   /cards/{id}/unfreeze:
     post:
       operationId: unfreezeCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Accept payments again
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -450,7 +451,7 @@ paths:
   /cards/{id}/replacement:
     post:
       operationId: replaceVirtualCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Cancel a virtual card and issue a new one with the same controls
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -466,7 +467,7 @@ paths:
   /cards/{id}/activation:
     post:
       operationId: activateCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Activate a physical card and set its PIN
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -487,7 +488,7 @@ paths:
   /cards/{id}/pin:
     put:
       operationId: changeCardPin
-      tags: [ cards ]
+      tags: [cards]
       summary: Change the PIN of an activated physical card
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -505,7 +506,7 @@ paths:
   /cards/{id}/loss:
     post:
       operationId: reportCardLost
-      tags: [ cards ]
+      tags: [cards]
       summary: Block a physical card permanently
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -519,7 +520,7 @@ paths:
   /transactions/{id}/card-payment:
     get:
       operationId: getCardPayment
-      tags: [ cards ]
+      tags: [cards]
       summary: Get the card, hold and decline details of a card or ATM transaction
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -533,7 +534,7 @@ paths:
   /3ds:
     get:
       operationId: listPendingChallenges
-      tags: [ 3-D Secure ]
+      tags: [3-D Secure]
       summary: List the challenges that wait for a decision
       responses:
         '200':
@@ -545,7 +546,7 @@ paths:
   /3ds/{id}:
     get:
       operationId: getChallenge
-      tags: [ 3-D Secure ]
+      tags: [3-D Secure]
       summary: Get one challenge
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -559,7 +560,7 @@ paths:
   /3ds/{id}/decision:
     post:
       operationId: decideChallenge
-      tags: [ 3-D Secure ]
+      tags: [3-D Secure]
       summary: Approve or decline a challenge
       description: Approving needs a confirmation.
       security:
@@ -582,7 +583,7 @@ paths:
   /webhooks/card-authorizations:
     post:
       operationId: receiveCardAuthorization
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Ask whether a card payment may proceed, and hold its amount
       security:
         - partnerSignature: []
@@ -601,7 +602,7 @@ paths:
   /webhooks/card-challenges:
     post:
       operationId: receiveCardChallenge
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Ask the member to approve an online payment with 3-D Secure
       description: The member's approval also authorizes the payment. The result is reported with the partner API's `reportChallengeResult`.
       security:
@@ -621,7 +622,7 @@ paths:
   /webhooks/card-clearings:
     post:
       operationId: receiveCardClearing
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report the final amount of a card payment
       description: A payment clears once, with or without a hold. A further partial clearing uses a new `paymentId`.
       security:
@@ -638,7 +639,7 @@ paths:
   /webhooks/card-reversals:
     post:
       operationId: receiveCardReversal
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report that the merchant cancelled a card payment
       security:
         - partnerSignature: []
@@ -654,7 +655,7 @@ paths:
   /webhooks/card-refunds:
     post:
       operationId: receiveCardRefund
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report a refund of a card payment
       security:
         - partnerSignature: []
@@ -670,7 +671,7 @@ paths:
   /webhooks/card-shipments:
     post:
       operationId: receiveCardShipment
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report the delivery progress of a physical card
       security:
         - partnerSignature: []
@@ -686,7 +687,7 @@ paths:
   /signup:
     post:
       operationId: signUp
-      tags: [ auth ]
+      tags: [auth]
       summary: Start a sign-up and send the SMS code
       description: The user is created when the last code is verified. The reply is the same whether or not the contacts belong to an account.
       security: []
@@ -705,7 +706,7 @@ paths:
   /signin:
     post:
       operationId: signIn
-      tags: [ auth ]
+      tags: [auth]
       summary: Check the password and send the SMS code
       security: []
       requestBody:
@@ -723,7 +724,7 @@ paths:
   /otp/verify:
     post:
       operationId: verifyOtp
-      tags: [ auth ]
+      tags: [auth]
       summary: Check the code of the current step
       description: A correct code sends the code of the next step, or completes the purpose of the verification.
       security: []
@@ -742,7 +743,7 @@ paths:
   /otp/resend:
     post:
       operationId: resendOtp
-      tags: [ auth ]
+      tags: [auth]
       summary: Replace the code of the current step and send it
       security: []
       requestBody:
@@ -760,7 +761,7 @@ paths:
   /otp/destination:
     put:
       operationId: changeOtpDestination
-      tags: [ auth ]
+      tags: [auth]
       summary: Correct the phone number or e-mail address that a sign-up is verifying
       security: []
       requestBody:
@@ -778,7 +779,7 @@ paths:
   /tokens/refresh:
     post:
       operationId: refreshTokens
-      tags: [ auth ]
+      tags: [auth]
       summary: Exchange a refresh token for a new pair
       description: The previous refresh token works once more, in case its reply was lost. Any other reuse revokes the session.
       security: []
@@ -797,7 +798,7 @@ paths:
   /signout:
     post:
       operationId: signOut
-      tags: [ auth ]
+      tags: [auth]
       summary: Revoke the session of an access token
       description: The token may have expired, so that the app can report a sign-out that happened offline.
       security: []
@@ -813,7 +814,7 @@ paths:
   /confirmation-keys:
     post:
       operationId: registerConfirmationKeys
-      tags: [ confirmation-keys ]
+      tags: [confirmation-keys]
       summary: Register the session's first confirmation keys
       description: Repeating the request with the same code key changes nothing.
       requestBody:
@@ -828,7 +829,7 @@ paths:
   /confirmation-keys/enrollment:
     post:
       operationId: startEnrollment
-      tags: [ confirmation-keys ]
+      tags: [confirmation-keys]
       summary: Send an SMS code that replaces an expired enrollment token
       responses:
         '200':
@@ -840,9 +841,9 @@ paths:
   /confirmation-keys/code:
     put:
       operationId: changeCodeKey
-      tags: [ confirmation-keys ]
+      tags: [confirmation-keys]
       summary: Replace the code key
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -855,9 +856,9 @@ paths:
   /confirmation-keys/biometric:
     put:
       operationId: setBiometricKey
-      tags: [ confirmation-keys ]
+      tags: [confirmation-keys]
       summary: Add or replace the biometric key
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -869,9 +870,9 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeBiometricKey
-      tags: [ confirmation-keys ]
+      tags: [confirmation-keys]
       summary: Remove the biometric key
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       responses:
         '204':
           description: The key is removed.
@@ -879,7 +880,7 @@ paths:
   /me:
     get:
       operationId: getMe
-      tags: [ profile ]
+      tags: [profile]
       summary: Get the signed-in user and their onboarding state
       responses:
         '200':
@@ -891,7 +892,7 @@ paths:
   /me/language:
     put:
       operationId: changeLanguage
-      tags: [ profile ]
+      tags: [profile]
       summary: Set the language of e-mail, SMS and push texts
       requestBody:
         required: true
@@ -905,9 +906,9 @@ paths:
   /me/address:
     put:
       operationId: changeAddress
-      tags: [ profile ]
+      tags: [profile]
       summary: Change the home address within the country of residence
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -923,10 +924,10 @@ paths:
   /me/email:
     post:
       operationId: startEmailChange
-      tags: [ profile ]
+      tags: [profile]
       summary: Send a code to a new e-mail address
       description: The address changes when the code is verified.
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -942,10 +943,10 @@ paths:
   /me/phone:
     post:
       operationId: startPhoneChange
-      tags: [ profile ]
+      tags: [profile]
       summary: Send a code to a new mobile number
       description: The number changes when the code is verified.
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -961,9 +962,9 @@ paths:
   /me/password:
     put:
       operationId: changePassword
-      tags: [ profile ]
+      tags: [profile]
       summary: Change the password and revoke every other session
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       requestBody:
         required: true
         content:
@@ -976,7 +977,7 @@ paths:
   /devices:
     get:
       operationId: listDevices
-      tags: [ profile ]
+      tags: [profile]
       summary: List the signed-in devices
       responses:
         '200':
@@ -988,9 +989,9 @@ paths:
   /devices/{id}:
     delete:
       operationId: signOutDevice
-      tags: [ profile ]
+      tags: [profile]
       summary: Revoke the session of a device
-      security: [ { bearerAuth: [], confirmation: [] } ]
+      security: [{ bearerAuth: [], confirmation: [] }]
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:
@@ -1000,7 +1001,7 @@ paths:
   /recovery/password:
     post:
       operationId: startPasswordReset
-      tags: [ recovery ]
+      tags: [recovery]
       summary: Send the e-mail code of a password reset
       description: The reply is the same whether or not the address belongs to an account.
       security: []
@@ -1018,7 +1019,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: resetPassword
-      tags: [ recovery ]
+      tags: [recovery]
       summary: Set a new password, revoke every session and open a new one
       description: Sensitive actions are refused for the next 24 hours.
       security: []
@@ -1037,7 +1038,7 @@ paths:
   /recovery/lost-phone:
     post:
       operationId: reportLostPhone
-      tags: [ recovery ]
+      tags: [recovery]
       summary: Check the password and send the e-mail code of a lost-phone report
       description: Verifying the code freezes the cards and revokes every session. It grants no access.
       security: []
@@ -1056,7 +1057,7 @@ paths:
   /kyc:
     post:
       operationId: submitIdentityCheck
-      tags: [ onboarding ]
+      tags: [onboarding]
       summary: Submit personal details, a photo of an identity document and a selfie
       requestBody:
         required: true
@@ -1073,7 +1074,7 @@ paths:
   /plan:
     get:
       operationId: getPlan
-      tags: [ plans ]
+      tags: [plans]
       summary: Get the member's subscription, the Premium prices and what each plan includes
       responses:
         '200':
@@ -1085,7 +1086,7 @@ paths:
   /plan/receipts:
     post:
       operationId: submitReceipt
-      tags: [ plans ]
+      tags: [plans]
       summary: Verify a store receipt and update the subscription from it
       description: Serves a purchase, a cancellation and a restore alike. Submitting a receipt again adds no time.
       requestBody:
@@ -1103,7 +1104,7 @@ paths:
   /referrals:
     get:
       operationId: getReferrals
-      tags: [ referrals ]
+      tags: [referrals]
       summary: Get the user's referral code and the people who signed up with it
       responses:
         '200':
@@ -1114,7 +1115,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: attachReferralCode
-      tags: [ referrals ]
+      tags: [referrals]
       summary: Attach an inviter's code after sign-up, until identity approval
       requestBody:
         required: true
@@ -1128,7 +1129,7 @@ paths:
   /data-export:
     get:
       operationId: exportUserData
-      tags: [ offboarding ]
+      tags: [offboarding]
       summary: Export the personal data that is stored about the user
       security:
         - { bearerAuth: [], confirmation: [] }
@@ -1142,7 +1143,7 @@ paths:
   /closure:
     get:
       operationId: getClosure
-      tags: [ offboarding ]
+      tags: [offboarding]
       summary: Get the progress of closing the account, and what blocks a deletion
       responses:
         '200':
@@ -1153,7 +1154,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: closeAccount
-      tags: [ offboarding ]
+      tags: [offboarding]
       summary: Close the account and pay out the remainder
       description: Call it again with another beneficiary after a failed payout.
       security:
@@ -1173,7 +1174,7 @@ paths:
   /deletion:
     post:
       operationId: requestDeletion
-      tags: [ offboarding ]
+      tags: [offboarding]
       summary: Close the empty account and schedule the erasure of the user's data
       description: A member must confirm. A prospect has no security code yet and needs only the access token.
       security:
@@ -1194,7 +1195,7 @@ paths:
   /members/search:
     post:
       operationId: findMember
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Find a member by exact phone number or e-mail address
       description: A POST keeps the contact out of URLs and logs. A national number is read in the caller's country of residence.
       requestBody:
@@ -1212,7 +1213,7 @@ paths:
   /payees/recent:
     get:
       operationId: listRecentPayees
-      tags: [ transfers ]
+      tags: [transfers]
       summary: List the payees of the latest transfers, newest first
       responses:
         '200':
@@ -1224,7 +1225,7 @@ paths:
   /beneficiaries:
     get:
       operationId: listBeneficiaries
-      tags: [ transfers ]
+      tags: [transfers]
       summary: List the saved bank accounts by name
       responses:
         '200':
@@ -1235,7 +1236,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createBeneficiary
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Save a bank account
       description: Saving the same bank account again updates its name.
       requestBody:
@@ -1253,7 +1254,7 @@ paths:
   /beneficiaries/{id}:
     delete:
       operationId: deleteBeneficiary
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Delete a saved bank account
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -1264,7 +1265,7 @@ paths:
   /beneficiaries/{id}/name-check:
     post:
       operationId: checkBeneficiaryName
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Compare the saved name with the name of the account holder
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -1278,7 +1279,7 @@ paths:
   /phone-offers/search:
     post:
       operationId: listPhoneOffers
-      tags: [ transfers ]
+      tags: [transfers]
       summary: List the top-up offers of a mobile number's operator
       requestBody:
         required: true
@@ -1295,7 +1296,7 @@ paths:
   /fx/destination:
     get:
       operationId: getDestination
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Get the bank fields and the currencies of a World destination
       parameters:
         - name: country
@@ -1312,7 +1313,7 @@ paths:
   /fx/quote:
     get:
       operationId: createQuote
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Price a World transfer and hold the price for 60 seconds
       parameters:
         - name: amountMinor
@@ -1337,7 +1338,7 @@ paths:
   /transfers/drafts:
     post:
       operationId: createTransferDraft
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Fix the payee, amount and fee of a transfer for review
       description: A draft moves no money. It expires after 120 seconds, or with its quote when it converts a currency.
       requestBody:
@@ -1355,7 +1356,7 @@ paths:
   /transfers:
     post:
       operationId: submitTransfer
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Submit a draft
       description: The same request returns the same transfer and moves no more money. After a timeout, poll `GET /transfers/{id}`.
       security:
@@ -1375,7 +1376,7 @@ paths:
   /transfers/{id}:
     get:
       operationId: getTransfer
-      tags: [ transfers ]
+      tags: [transfers]
       summary: Get a transfer that the member sent or drafted
       description: An expired draft is `failed` with the reason `not_sent`, and can no longer be submitted.
       parameters:
@@ -1390,7 +1391,7 @@ paths:
   /webhooks/payouts:
     post:
       operationId: receivePayoutResult
-      tags: [ webhooks ]
+      tags: [webhooks]
       summary: Report the result of a bank payout, World payout or phone top-up
       security:
         - partnerSignature: []
@@ -1434,12 +1435,25 @@ components:
   schemas:
     Error:
       type: object
-      required: [ code, message ]
+      required: [code, message]
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
-        message: { type: string, description: Technical detail for developers. The app shows its own text for the code. }
-        field: { type: string, description: The request field that caused the error. }
-        retryAt: { type: string, format: date-time, description: When the request is allowed again. }
+        message:
+          {
+            type: string,
+            description: Technical detail for developers. The app shows its own text for the code.,
+          }
+        field:
+          {
+            type: string,
+            description: The request field that caused the error.,
+          }
+        retryAt:
+          {
+            type: string,
+            format: date-time,
+            description: When the request is allowed again.,
+          }
     ErrorCode:
       type: string
       enum:
@@ -1542,7 +1556,7 @@ components:
         - offer_unavailable
     Currency:
       type: string
-      enum: [ EUR, GBP ]
+      enum: [EUR, GBP]
     Month:
       type: string
       description: A UTC month.
@@ -1551,13 +1565,38 @@ components:
       example: 2027-01
     Category:
       type: string
-      enum: [ groceries, eating_out, transport, shopping, bills, health, leisure, travel, cash, transfers, fees, income, other ]
+      enum:
+        [
+          groceries,
+          eating_out,
+          transport,
+          shopping,
+          bills,
+          health,
+          leisure,
+          travel,
+          cash,
+          transfers,
+          fees,
+          income,
+          other,
+        ]
     PlanName:
       type: string
-      enum: [ free, premium ]
+      enum: [free, premium]
     Account:
       type: object
-      required: [ id, userId, holderName, currency, balanceMinor, owedMinor, status, createdAt ]
+      required:
+        [
+          id,
+          userId,
+          holderName,
+          currency,
+          balanceMinor,
+          owedMinor,
+          status,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
@@ -1567,48 +1606,110 @@ components:
         sortCode: { type: string }
         accountNumber: { type: string }
         currency: { $ref: '#/components/schemas/Currency' }
-        balanceMinor: { type: integer, format: int64, description: What the member can spend. }
-        owedMinor: { type: integer, format: int64, description: The part of a card clearing that the balance did not cover. }
-        status: { type: string, enum: [ active, frozen, closing, closed ] }
+        balanceMinor:
+          {
+            type: integer,
+            format: int64,
+            description: What the member can spend.,
+          }
+        owedMinor:
+          {
+            type: integer,
+            format: int64,
+            description: The part of a card clearing that the balance did not cover.,
+          }
+        status: { type: string, enum: [active, frozen, closing, closed] }
         createdAt: { type: string, format: date-time }
     Transaction:
       type: object
-      required: [ id, accountId, kind, amountMinor, feeMinor, currency, counterparty, category, status, createdAt ]
+      required:
+        [
+          id,
+          accountId,
+          kind,
+          amountMinor,
+          feeMinor,
+          currency,
+          counterparty,
+          category,
+          status,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         accountId: { type: string, format: uuid }
-        kind: { type: string, enum: [ card, atm, topup, p2p_in, p2p_out, bank_out, bank_in, phone, world, fee, plan ] }
-        amountMinor: { type: integer, format: int64, description: Signed and without the fee. The balance changes by `amountMinor - feeMinor`. }
+        kind:
+          {
+            type: string,
+            enum:
+              [
+                card,
+                atm,
+                topup,
+                p2p_in,
+                p2p_out,
+                bank_out,
+                bank_in,
+                phone,
+                world,
+                fee,
+                plan,
+              ],
+          }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            description: Signed and without the fee. The balance changes by `amountMinor - feeMinor`.,
+          }
         feeMinor: { type: integer, format: int64 }
         currency: { $ref: '#/components/schemas/Currency' }
         counterparty: { type: string }
         note: { type: string }
         category: { $ref: '#/components/schemas/Category' }
-        status: { type: string, enum: [ pending, completed, failed, reversed ] }
+        status: { type: string, enum: [pending, completed, failed, reversed] }
         failureReason: { type: string }
         transferId: { type: string, format: uuid }
         cardId: { type: string, format: uuid }
-        refundedTransactionId: { type: string, format: uuid, description: The purchase that this refund belongs to. }
-        originalAmountMinor: { type: integer, format: int64, description: The unsigned amount in `originalCurrency`. }
+        refundedTransactionId:
+          {
+            type: string,
+            format: uuid,
+            description: The purchase that this refund belongs to.,
+          }
+        originalAmountMinor:
+          {
+            type: integer,
+            format: int64,
+            description: The unsigned amount in `originalCurrency`.,
+          }
         originalCurrency: { type: string }
-        originalExponent: { type: integer, description: The ISO 4217 exponent of `originalCurrency`. }
+        originalExponent:
+          {
+            type: integer,
+            description: The ISO 4217 exponent of `originalCurrency`.,
+          }
         createdAt: { type: string, format: date-time }
     CategoryChange:
       type: object
       additionalProperties: false
-      required: [ category ]
+      required: [category]
       properties:
         category: { $ref: '#/components/schemas/Category' }
-        alwaysForMerchant: { type: boolean, description: Also use the category for later card payments to this merchant. }
+        alwaysForMerchant:
+          {
+            type: boolean,
+            description: Also use the category for later card payments to this merchant.,
+          }
     CategoryTotal:
       type: object
-      required: [ category, amountMinor ]
+      required: [category, amountMinor]
       properties:
         category: { $ref: '#/components/schemas/Category' }
         amountMinor: { type: integer, format: int64 }
     Spending:
       type: object
-      required: [ month, totalMinor, categories ]
+      required: [month, totalMinor, categories]
       properties:
         month: { $ref: '#/components/schemas/Month' }
         totalMinor: { type: integer, format: int64 }
@@ -1618,7 +1719,14 @@ components:
           items: { $ref: '#/components/schemas/CategoryTotal' }
     Usage:
       type: object
-      required: [ plan, freeTransfersUsed, freeTransfersLimit, freeAtmWithdrawalsUsed, freeAtmWithdrawalsLimit ]
+      required:
+        [
+          plan,
+          freeTransfersUsed,
+          freeTransfersLimit,
+          freeAtmWithdrawalsUsed,
+          freeAtmWithdrawalsLimit,
+        ]
       properties:
         plan: { $ref: '#/components/schemas/PlanName' }
         freeTransfersUsed: { type: integer }
@@ -1627,7 +1735,7 @@ components:
         freeAtmWithdrawalsLimit: { type: integer }
     Home:
       type: object
-      required: [ account, usage, spending, recentTransactions, serverTime ]
+      required: [account, usage, spending, recentTransactions, serverTime]
       properties:
         account: { $ref: '#/components/schemas/Account' }
         usage: { $ref: '#/components/schemas/Usage' }
@@ -1638,14 +1746,14 @@ components:
         serverTime: { type: string, format: date-time }
     ServiceInfo:
       type: object
-      required: [ legalName, supportEmail, termsUrl ]
+      required: [legalName, supportEmail, termsUrl]
       properties:
         legalName: { type: string }
         supportEmail: { type: string }
         termsUrl: { type: string }
     AmountLimit:
       type: object
-      required: [ minimumMinor, maximumMinor, monthlyMinor, remainingMinor ]
+      required: [minimumMinor, maximumMinor, monthlyMinor, remainingMinor]
       properties:
         minimumMinor: { type: integer, format: int64 }
         maximumMinor: { type: integer, format: int64 }
@@ -1653,7 +1761,14 @@ components:
         remainingMinor: { type: integer, format: int64 }
     Fees:
       type: object
-      required: [ memberTransferMinor, atmWithdrawalMinor, physicalCardMinor, worldMinimumMinor, worldBasisPoints ]
+      required:
+        [
+          memberTransferMinor,
+          atmWithdrawalMinor,
+          physicalCardMinor,
+          worldMinimumMinor,
+          worldBasisPoints,
+        ]
       properties:
         memberTransferMinor: { type: integer, format: int64 }
         atmWithdrawalMinor: { type: integer, format: int64 }
@@ -1662,7 +1777,7 @@ components:
         worldBasisPoints: { type: integer, format: int64 }
     Limits:
       type: object
-      required: [ currency, transfers, topUps, usage, fees, resetsAt ]
+      required: [currency, transfers, topUps, usage, fees, resetsAt]
       properties:
         currency: { $ref: '#/components/schemas/Currency' }
         transfers: { $ref: '#/components/schemas/AmountLimit' }
@@ -1673,58 +1788,84 @@ components:
     DebitCard:
       type: object
       additionalProperties: false
-      required: [ number, expiry, cvv ]
+      required: [number, expiry, cvv]
       properties:
-        number: { type: string, pattern: '^\d{13,19}$', maxLength: 19, example: '4242424242424242' }
-        expiry: { type: string, pattern: '^(0[1-9]|1[0-2])/\d{2}$', maxLength: 5, example: 12/39 }
-        cvv: { type: string, pattern: '^\d{3,4}$', maxLength: 4, example: '123' }
+        number:
+          {
+            type: string,
+            pattern: '^\d{13,19}$',
+            maxLength: 19,
+            example: '4242424242424242',
+          }
+        expiry:
+          {
+            type: string,
+            pattern: '^(0[1-9]|1[0-2])/\d{2}$',
+            maxLength: 5,
+            example: 12/39,
+          }
+        cvv:
+          { type: string, pattern: '^\d{3,4}$', maxLength: 4, example: '123' }
     TopUpRequest:
       type: object
       additionalProperties: false
-      required: [ idempotencyKey, amountMinor, card ]
+      required: [idempotencyKey, amountMinor, card]
       properties:
         idempotencyKey: { type: string, format: uuid }
         amountMinor: { type: integer, format: int64 }
         card: { $ref: '#/components/schemas/DebitCard' }
     TopUp:
       type: object
-      required: [ id, transactionId, amountMinor, currency, cardLast4, status, createdAt ]
+      required:
+        [id, transactionId, amountMinor, currency, cardLast4, status, createdAt]
       properties:
         id: { type: string, format: uuid }
         transactionId: { type: string, format: uuid }
         amountMinor: { type: integer, format: int64 }
         currency: { $ref: '#/components/schemas/Currency' }
         cardLast4: { type: string }
-        status: { type: string, enum: [ pending, completed, failed ] }
-        failureReason: { type: string, enum: [ card_declined, not_charged ] }
+        status: { type: string, enum: [pending, completed, failed] }
+        failureReason: { type: string, enum: [card_declined, not_charged] }
         createdAt: { type: string, format: date-time }
     ChargeResultEvent:
       type: object
-      required: [ chargeId, status ]
+      required: [chargeId, status]
       properties:
         chargeId: { type: string, format: uuid }
-        status: { type: string, enum: [ succeeded, declined ] }
+        status: { type: string, enum: [succeeded, declined] }
     BankCreditEvent:
       type: object
-      required: [ creditId, userId, amountMinor, currency, senderName ]
+      required: [creditId, userId, amountMinor, currency, senderName]
       properties:
-        creditId: { type: string, minLength: 1, maxLength: 64, description: The partner's unique ID of the credit. }
-        userId: { type: string, format: uuid, description: The ID that the account number was issued for. }
-        amountMinor: { type: integer, format: int64, minimum: 1, maximum: 100000000000 }
+        creditId:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 64,
+            description: The partner's unique ID of the credit.,
+          }
+        userId:
+          {
+            type: string,
+            format: uuid,
+            description: The ID that the account number was issued for.,
+          }
+        amountMinor:
+          { type: integer, format: int64, minimum: 1, maximum: 100000000000 }
         currency: { $ref: '#/components/schemas/Currency' }
         senderName: { type: string, minLength: 1, maxLength: 140 }
         reference: { type: string, maxLength: 140 }
     BankCreditResult:
       type: object
-      required: [ outcome ]
+      required: [outcome]
       properties:
-        outcome: { type: string, enum: [ credited, return_to_sender ] }
+        outcome: { type: string, enum: [credited, return_to_sender] }
     TransactionDirection:
       type: string
-      enum: [ in, out ]
+      enum: [in, out]
     TransactionPage:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -1732,7 +1873,7 @@ components:
         nextCursor: { type: string, description: Omitted on the last page. }
     MerchantSummary:
       type: object
-      required: [ month, totalMinor, paymentCount ]
+      required: [month, totalMinor, paymentCount]
       properties:
         month: { $ref: '#/components/schemas/Month' }
         totalMinor: { type: integer, format: int64 }
@@ -1740,38 +1881,88 @@ components:
     BudgetScope:
       type: string
       description: All spending, or one spending category.
-      enum: [ overall, groceries, eating_out, transport, shopping, bills, health, leisure, travel, cash, transfers, fees, other ]
+      enum:
+        [
+          overall,
+          groceries,
+          eating_out,
+          transport,
+          shopping,
+          bills,
+          health,
+          leisure,
+          travel,
+          cash,
+          transfers,
+          fees,
+          other,
+        ]
     BudgetLimitRequest:
       type: object
       additionalProperties: false
-      required: [ amountMinor ]
+      required: [amountMinor]
       properties:
-        amountMinor: { type: integer, format: int64, example: 50000, description: From 100 to 100000000. }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            example: 50000,
+            description: From 100 to 100000000.,
+          }
     BudgetProgress:
       type: object
-      required: [ limitMinor, remainingMinor, status ]
+      required: [limitMinor, remainingMinor, status]
       properties:
         limitMinor: { type: integer, format: int64 }
-        remainingMinor: { type: integer, format: int64, description: Negative when spending exceeds the budget. }
-        dailyAllowanceMinor: { type: integer, format: int64, description: 'What is left per remaining day, rounded down. Only in the current month.' }
-        status: { type: string, enum: [ within_limit, near_limit, limit_reached ], description: '`near_limit` starts at 80% and `limit_reached` at 100%.' }
+        remainingMinor:
+          {
+            type: integer,
+            format: int64,
+            description: Negative when spending exceeds the budget.,
+          }
+        dailyAllowanceMinor:
+          {
+            type: integer,
+            format: int64,
+            description: 'What is left per remaining day, rounded down. Only in the current month.',
+          }
+        status:
+          {
+            type: string,
+            enum: [within_limit, near_limit, limit_reached],
+            description: '`near_limit` starts at 80% and `limit_reached` at 100%.',
+          }
     BudgetCategory:
       type: object
-      required: [ category, spentMinor ]
+      required: [category, spentMinor]
       properties:
         category: { $ref: '#/components/schemas/Category' }
         spentMinor: { type: integer, format: int64 }
         progress: { $ref: '#/components/schemas/BudgetProgress' }
     Budget:
       type: object
-      required: [ month, currency, dayCount, spentMinor, cumulativeMinor, previousCumulativeMinor, categories ]
+      required:
+        [
+          month,
+          currency,
+          dayCount,
+          spentMinor,
+          cumulativeMinor,
+          previousCumulativeMinor,
+          categories,
+        ]
       properties:
         month: { $ref: '#/components/schemas/Month' }
         previousMonth: { $ref: '#/components/schemas/Month' }
         nextMonth: { $ref: '#/components/schemas/Month' }
         currency: { $ref: '#/components/schemas/Currency' }
-        dayCount: { type: integer, description: The number of days in the month. }
-        remainingDayCount: { type: integer, description: 'The days left, today included. Only in the current month.' }
+        dayCount:
+          { type: integer, description: The number of days in the month. }
+        remainingDayCount:
+          {
+            type: integer,
+            description: 'The days left, today included. Only in the current month.',
+          }
         spentMinor: { type: integer, format: int64 }
         progress: { $ref: '#/components/schemas/BudgetProgress' }
         cumulativeMinor:
@@ -1788,17 +1979,17 @@ components:
           items: { $ref: '#/components/schemas/BudgetCategory' }
     StatementFormat:
       type: string
-      enum: [ pdf, csv ]
+      enum: [pdf, csv]
     StatementSummary:
       type: object
-      required: [ month, closingBalanceMinor, isFinal ]
+      required: [month, closingBalanceMinor, isFinal]
       properties:
         month: { $ref: '#/components/schemas/Month' }
         closingBalanceMinor: { type: integer, format: int64 }
         isFinal: { type: boolean, description: False for the current month. }
     StatementList:
       type: object
-      required: [ currency, items ]
+      required: [currency, items]
       properties:
         currency: { $ref: '#/components/schemas/Currency' }
         items:
@@ -1807,17 +1998,33 @@ components:
     PushTokenRequest:
       type: object
       additionalProperties: false
-      required: [ platform, token ]
+      required: [platform, token]
       properties:
-        platform: { type: string, enum: [ ios, android ] }
-        token: { type: string, pattern: '^[A-Za-z0-9_:.-]+$', maxLength: 1024, example: 0f744707bebcf74f }
+        platform: { type: string, enum: [ios, android] }
+        token:
+          {
+            type: string,
+            pattern: '^[A-Za-z0-9_:.-]+$',
+            maxLength: 1024,
+            example: 0f744707bebcf74f,
+          }
     PushTopic:
       type: string
       description: The `topic` in a push's data. Its `targetId` is a challenge ID for `three_d_secure`, and a transaction ID for a topic that reports one.
-      enum: [ three_d_secure, card_payment, cash_withdrawal, card_refund, card_shipped, money_received, identity_decision, budget_alert ]
+      enum:
+        [
+          three_d_secure,
+          card_payment,
+          cash_withdrawal,
+          card_refund,
+          card_shipped,
+          money_received,
+          identity_decision,
+          budget_alert,
+        ]
     NotificationPreferences:
       type: object
-      required: [ cardPayments, moneyReceived, budgetAlerts ]
+      required: [cardPayments, moneyReceived, budgetAlerts]
       properties:
         cardPayments: { type: boolean }
         moneyReceived: { type: boolean }
@@ -1832,33 +2039,75 @@ components:
     LiveEvent:
       type: object
       description: A message from the WebSocket at `GET /events`. docs/notifications.md describes the protocol.
-      required: [ type ]
+      required: [type]
       properties:
         type:
           type: string
-          enum: [ ready, account_changed, transfer_changed, challenge_changed, cards_changed, user_changed ]
-        id: { type: string, format: uuid, description: The transfer or challenge that changed. }
+          enum:
+            [
+              ready,
+              account_changed,
+              transfer_changed,
+              challenge_changed,
+              cards_changed,
+              user_changed,
+            ]
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: The transfer or challenge that changed.,
+          }
     CardType:
       type: string
-      enum: [ virtual, physical ]
+      enum: [virtual, physical]
     CardStatus:
       type: string
       description: '`inactive` is a delivered card before activation. `cancelled` is a replaced virtual card or a card of a closed account.'
-      enum: [ ordered, shipped, inactive, active, frozen, lost, expired, cancelled ]
+      enum:
+        [ordered, shipped, inactive, active, frozen, lost, expired, cancelled]
     Card:
       type: object
-      required: [ id, accountId, type, expiry, status, issuedAt, validUntil, limitMonthlyMinor, spentThisMonthMinor, onlineEnabled, atmEnabled, contactlessEnabled ]
+      required:
+        [
+          id,
+          accountId,
+          type,
+          expiry,
+          status,
+          issuedAt,
+          validUntil,
+          limitMonthlyMinor,
+          spentThisMonthMinor,
+          onlineEnabled,
+          atmEnabled,
+          contactlessEnabled,
+        ]
       properties:
         id: { type: string, format: uuid }
         accountId: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/CardType' }
-        last4: { type: string, description: 'Omitted until a physical card is activated, because activation asks for it.' }
+        last4:
+          {
+            type: string,
+            description: 'Omitted until a physical card is activated, because activation asks for it.',
+          }
         expiry: { type: string, description: MM/YY }
         status: { $ref: '#/components/schemas/CardStatus' }
         issuedAt: { type: string, format: date }
-        validUntil: { type: string, format: date, description: The last UTC day on which the card works. }
+        validUntil:
+          {
+            type: string,
+            format: date,
+            description: The last UTC day on which the card works.,
+          }
         limitMonthlyMinor: { type: integer, format: int64 }
-        spentThisMonthMinor: { type: integer, format: int64, description: 'Holds, purchases and ATM cash of this UTC month, without fees.' }
+        spentThisMonthMinor:
+          {
+            type: integer,
+            format: int64,
+            description: 'Holds, purchases and ATM cash of this UTC month, without fees.',
+          }
         onlineEnabled: { type: boolean }
         atmEnabled: { type: boolean }
         contactlessEnabled: { type: boolean }
@@ -1866,7 +2115,7 @@ components:
     CardDelivery:
       type: object
       description: Present while a physical card is ordered, shipped or inactive.
-      required: [ address, expectedBy, remainingActivationAttempts ]
+      required: [address, expectedBy, remainingActivationAttempts]
       properties:
         address: { $ref: '#/components/schemas/HomeAddress' }
         expectedBy: { type: string, format: date }
@@ -1875,7 +2124,17 @@ components:
         remainingActivationAttempts: { type: integer }
     CardList:
       type: object
-      required: [ cards, holderName, currency, physicalCardFeeMinor, validityYears, minimumLimitMinor, maximumLimitMinor, limitResetsAt ]
+      required:
+        [
+          cards,
+          holderName,
+          currency,
+          physicalCardFeeMinor,
+          validityYears,
+          minimumLimitMinor,
+          maximumLimitMinor,
+          limitResetsAt,
+        ]
       properties:
         cards:
           type: array
@@ -1890,7 +2149,7 @@ components:
     PhysicalCardOrder:
       type: object
       additionalProperties: false
-      required: [ idempotencyKey, address ]
+      required: [idempotencyKey, address]
       properties:
         idempotencyKey: { type: string, format: uuid }
         address: { $ref: '#/components/schemas/HomeAddress' }
@@ -1904,7 +2163,7 @@ components:
         contactlessEnabled: { type: boolean }
     CardDetails:
       type: object
-      required: [ number, expiry, cvv ]
+      required: [number, expiry, cvv]
       properties:
         number: { type: string }
         expiry: { type: string, description: MM/YY }
@@ -1912,19 +2171,20 @@ components:
     CardActivation:
       type: object
       additionalProperties: false
-      required: [ last4, pin ]
+      required: [last4, pin]
       properties:
-        last4: { type: string, pattern: '^\d{4}$', maxLength: 4, example: '4821' }
+        last4:
+          { type: string, pattern: '^\d{4}$', maxLength: 4, example: '4821' }
         pin: { type: string, pattern: '^\d{4}$', maxLength: 4, example: '7294' }
     CardPinChange:
       type: object
       additionalProperties: false
-      required: [ pin ]
+      required: [pin]
       properties:
         pin: { type: string, pattern: '^\d{4}$', maxLength: 4, example: '7294' }
     CardSummary:
       type: object
-      required: [ id, type, status ]
+      required: [id, type, status]
       properties:
         id: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/CardType' }
@@ -1932,7 +2192,7 @@ components:
         last4: { type: string }
     CardChannel:
       type: string
-      enum: [ chip, contactless, online, atm ]
+      enum: [chip, contactless, online, atm]
     CardDeclineReason:
       type: string
       description: Also the `failureReason` of a failed card or ATM transaction.
@@ -1954,17 +2214,43 @@ components:
         - merchant_cancelled
     CardPayment:
       type: object
-      required: [ card, refundedMinor ]
+      required: [card, refundedMinor]
       properties:
         card: { $ref: '#/components/schemas/CardSummary' }
         channel: { $ref: '#/components/schemas/CardChannel' }
-        holdReleasesAt: { type: string, format: date-time, description: Present while the amount is held. }
-        heldMinor: { type: integer, format: int64, description: 'The amount first held, when the payment cleared for another amount.' }
+        holdReleasesAt:
+          {
+            type: string,
+            format: date-time,
+            description: Present while the amount is held.,
+          }
+        heldMinor:
+          {
+            type: integer,
+            format: int64,
+            description: 'The amount first held, when the payment cleared for another amount.',
+          }
         declineReason: { $ref: '#/components/schemas/CardDeclineReason' }
-        refundedMinor: { type: integer, format: int64, description: The sum of the refunds of this purchase. }
+        refundedMinor:
+          {
+            type: integer,
+            format: int64,
+            description: The sum of the refunds of this purchase.,
+          }
     Challenge:
       type: object
-      required: [ id, cardId, card, merchant, amountMinor, currency, result, createdAt, expiresAt ]
+      required:
+        [
+          id,
+          cardId,
+          card,
+          merchant,
+          amountMinor,
+          currency,
+          result,
+          createdAt,
+          expiresAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         cardId: { type: string, format: uuid }
@@ -1975,14 +2261,14 @@ components:
         originalAmountMinor: { type: integer, format: int64 }
         originalCurrency: { type: string }
         originalExponent: { type: integer }
-        result: { type: string, enum: [ pending, approved, declined, expired ] }
+        result: { type: string, enum: [pending, approved, declined, expired] }
         declineReason: { $ref: '#/components/schemas/CardDeclineReason' }
         transactionId: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
     ChallengeList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -1990,48 +2276,97 @@ components:
     ChallengeDecision:
       type: object
       additionalProperties: false
-      required: [ decision ]
+      required: [decision]
       properties:
-        decision: { type: string, enum: [ approve, decline ] }
+        decision: { type: string, enum: [approve, decline] }
     CardPaymentEvent:
       type: object
       description: Every event describes the whole payment, so the events of one payment can arrive in any order.
-      required: [ paymentId, userId, cardId, channel, amountMinor, currency, merchant, merchantCategoryCode ]
+      required:
+        [
+          paymentId,
+          userId,
+          cardId,
+          channel,
+          amountMinor,
+          currency,
+          merchant,
+          merchantCategoryCode,
+        ]
       properties:
-        paymentId: { type: string, minLength: 1, maxLength: 64, description: "The partner's ID of the payment, shared by all of its events." }
-        userId: { type: string, format: uuid, description: The ID that the card was issued for. }
+        paymentId:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 64,
+            description: "The partner's ID of the payment, shared by all of its events.",
+          }
+        userId:
+          {
+            type: string,
+            format: uuid,
+            description: The ID that the card was issued for.,
+          }
         cardId: { type: string, format: uuid }
         channel: { $ref: '#/components/schemas/CardChannel' }
-        amountMinor: { type: integer, format: int64, minimum: 1, maximum: 100000000000, description: The amount of this event in the account currency. }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            minimum: 1,
+            maximum: 100000000000,
+            description: The amount of this event in the account currency.,
+          }
         currency: { $ref: '#/components/schemas/Currency' }
-        originalAmountMinor: { type: integer, format: int64, minimum: 1, maximum: 100000000000000, description: Given with `originalCurrency` for a foreign payment. }
-        originalCurrency: { type: string, pattern: '^[A-Z]{3}$', maxLength: 3, example: USD }
-        merchant: { type: string, pattern: '\S', maxLength: 140, example: Marché Bastille }
-        merchantCategoryCode: { type: string, pattern: '^\d{4}$', maxLength: 4, example: '5411' }
+        originalAmountMinor:
+          {
+            type: integer,
+            format: int64,
+            minimum: 1,
+            maximum: 100000000000000,
+            description: Given with `originalCurrency` for a foreign payment.,
+          }
+        originalCurrency:
+          { type: string, pattern: '^[A-Z]{3}$', maxLength: 3, example: USD }
+        merchant:
+          {
+            type: string,
+            pattern: '\S',
+            maxLength: 140,
+            example: Marché Bastille,
+          }
+        merchantCategoryCode:
+          { type: string, pattern: '^\d{4}$', maxLength: 4, example: '5411' }
     CardPaymentDecision:
       type: object
-      required: [ status, feeMinor ]
+      required: [status, feeMinor]
       properties:
-        status: { type: string, enum: [ approved, declined, challenge ] }
+        status: { type: string, enum: [approved, declined, challenge] }
         feeMinor: { type: integer, format: int64 }
         declineReason: { $ref: '#/components/schemas/CardDeclineReason' }
         challengeId: { type: string, format: uuid }
     CardRefundEvent:
       type: object
-      required: [ refundId, payment ]
+      required: [refundId, payment]
       properties:
-        refundId: { type: string, minLength: 1, maxLength: 64, description: The partner's unique ID of the refund. }
+        refundId:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 64,
+            description: The partner's unique ID of the refund.,
+          }
         payment: { $ref: '#/components/schemas/CardPaymentEvent' }
     CardShipmentEvent:
       type: object
-      required: [ userId, cardId, status ]
+      required: [userId, cardId, status]
       properties:
         userId: { type: string, format: uuid }
         cardId: { type: string, format: uuid }
-        status: { type: string, enum: [ shipped, delivered ] }
+        status: { type: string, enum: [shipped, delivered] }
     Language:
       type: string
-      enum: [ en, fr ]
+      enum: [en, fr]
     EmailInput:
       type: string
       description: Letter case and surrounding spaces are ignored.
@@ -2075,9 +2410,10 @@ components:
     SignUpRequest:
       type: object
       additionalProperties: false
-      required: [ residenceCountry, email, phone, password, deviceId ]
+      required: [residenceCountry, email, phone, password, deviceId]
       properties:
-        residenceCountry: { type: string, pattern: '^[A-Za-z]{2}$', maxLength: 2, example: FR }
+        residenceCountry:
+          { type: string, pattern: '^[A-Za-z]{2}$', maxLength: 2, example: FR }
         email: { $ref: '#/components/schemas/EmailInput' }
         phone: { $ref: '#/components/schemas/PhoneInput' }
         password: { $ref: '#/components/schemas/PasswordInput' }
@@ -2088,7 +2424,7 @@ components:
     SignInRequest:
       type: object
       additionalProperties: false
-      required: [ email, password, deviceId ]
+      required: [email, password, deviceId]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
         password: { $ref: '#/components/schemas/PasswordInput' }
@@ -2097,11 +2433,25 @@ components:
     Verification:
       type: object
       description: The current step of a sequence of one-time codes.
-      required: [ id, channel, destination, step, stepCount, expiresAt, resendAt, serverTime ]
+      required:
+        [
+          id,
+          channel,
+          destination,
+          step,
+          stepCount,
+          expiresAt,
+          resendAt,
+          serverTime,
+        ]
       properties:
         id: { type: string, format: uuid }
-        channel: { type: string, enum: [ sms, email ] }
-        destination: { type: string, description: Where the code went. A number that the caller did not enter is masked. }
+        channel: { type: string, enum: [sms, email] }
+        destination:
+          {
+            type: string,
+            description: Where the code went. A number that the caller did not enter is masked.,
+          }
         step: { type: integer, description: Starts at 1. }
         stepCount: { type: integer }
         expiresAt: { type: string, format: date-time }
@@ -2110,61 +2460,76 @@ components:
     OtpVerifyRequest:
       type: object
       additionalProperties: false
-      required: [ verificationId, code ]
+      required: [verificationId, code]
       properties:
         verificationId: { type: string, format: uuid }
-        code: { type: string, pattern: '^\d{6}$', maxLength: 6, example: '482913' }
+        code:
+          { type: string, pattern: '^\d{6}$', maxLength: 6, example: '482913' }
     OtpResendRequest:
       type: object
       additionalProperties: false
-      required: [ verificationId ]
+      required: [verificationId]
       properties:
         verificationId: { type: string, format: uuid }
     OtpDestinationRequest:
       type: object
       additionalProperties: false
-      required: [ verificationId, destination ]
+      required: [verificationId, destination]
       properties:
         verificationId: { type: string, format: uuid }
-        destination: { type: string, maxLength: 320, description: A mobile number in the SMS step and an e-mail address in the e-mail step. }
+        destination:
+          {
+            type: string,
+            maxLength: 320,
+            description: A mobile number in the SMS step and an e-mail address in the e-mail step.,
+          }
     VerificationResult:
       type: object
       description: At most one property is present. A completed contact change or lost-phone report has none.
       properties:
         next: { $ref: '#/components/schemas/Verification' }
         session: { $ref: '#/components/schemas/SessionGrant' }
-        enrollmentToken: { type: string, description: The outcome of an enrollment. }
-        resetToken: { type: string, description: The outcome of a password reset. It works once within 15 minutes. }
+        enrollmentToken:
+          { type: string, description: The outcome of an enrollment. }
+        resetToken:
+          {
+            type: string,
+            description: The outcome of a password reset. It works once within 15 minutes.,
+          }
     TokenPair:
       type: object
-      required: [ accessToken, refreshToken ]
+      required: [accessToken, refreshToken]
       properties:
         accessToken: { type: string }
         refreshToken: { type: string }
     SessionGrant:
       type: object
-      required: [ accessToken, refreshToken, enrollmentToken, user ]
+      required: [accessToken, refreshToken, enrollmentToken, user]
       properties:
         accessToken: { type: string }
         refreshToken: { type: string }
-        enrollmentToken: { type: string, description: Allows the session's first key registration within 30 minutes. }
+        enrollmentToken:
+          {
+            type: string,
+            description: Allows the session's first key registration within 30 minutes.,
+          }
         user: { $ref: '#/components/schemas/Me' }
     RefreshRequest:
       type: object
       additionalProperties: false
-      required: [ refreshToken ]
+      required: [refreshToken]
       properties:
         refreshToken: { $ref: '#/components/schemas/AuthToken' }
     SignOutRequest:
       type: object
       additionalProperties: false
-      required: [ accessToken ]
+      required: [accessToken]
       properties:
         accessToken: { $ref: '#/components/schemas/AuthToken' }
     KeyRegistration:
       type: object
       additionalProperties: false
-      required: [ enrollmentToken, codeKey ]
+      required: [enrollmentToken, codeKey]
       properties:
         enrollmentToken: { $ref: '#/components/schemas/AuthToken' }
         codeKey: { $ref: '#/components/schemas/CodeKey' }
@@ -2172,19 +2537,19 @@ components:
     CodeKeyChange:
       type: object
       additionalProperties: false
-      required: [ codeKey ]
+      required: [codeKey]
       properties:
         codeKey: { $ref: '#/components/schemas/CodeKey' }
     BiometricKeyChange:
       type: object
       additionalProperties: false
-      required: [ biometricPublicKey ]
+      required: [biometricPublicKey]
       properties:
         biometricPublicKey: { $ref: '#/components/schemas/BiometricPublicKey' }
     HomeAddress:
       type: object
       additionalProperties: false
-      required: [ line1, city, postalCode ]
+      required: [line1, city, postalCode]
       properties:
         line1: { type: string, maxLength: 100, example: 12 rue des Lilas }
         line2: { type: string, maxLength: 100 }
@@ -2192,10 +2557,31 @@ components:
         postalCode: { type: string, maxLength: 12, example: '69003' }
     KycRejectionReason:
       type: string
-      enum: [ document_unreadable, document_expired, document_not_accepted, selfie_mismatch, details_mismatch ]
+      enum:
+        [
+          document_unreadable,
+          document_expired,
+          document_not_accepted,
+          selfie_mismatch,
+          details_mismatch,
+        ]
     Me:
       type: object
-      required: [ id, email, phone, residenceCountry, currency, language, kycStatus, kycAttemptsLeft, referralCode, hasCodeKey, hasBiometricKey, createdAt ]
+      required:
+        [
+          id,
+          email,
+          phone,
+          residenceCountry,
+          currency,
+          language,
+          kycStatus,
+          kycAttemptsLeft,
+          referralCode,
+          hasCodeKey,
+          hasBiometricKey,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -2203,7 +2589,7 @@ components:
         residenceCountry: { type: string }
         currency: { $ref: '#/components/schemas/Currency' }
         language: { $ref: '#/components/schemas/Language' }
-        kycStatus: { type: string, enum: [ none, pending, approved, rejected ] }
+        kycStatus: { type: string, enum: [none, pending, approved, rejected] }
         kycAttemptsLeft: { type: integer }
         kycRejectionReason: { $ref: '#/components/schemas/KycRejectionReason' }
         firstName: { type: string }
@@ -2212,48 +2598,71 @@ components:
         address: { $ref: '#/components/schemas/HomeAddress' }
         referralCode: { type: string }
         referredBy: { type: string, format: uuid }
-        hasCodeKey: { type: boolean, description: Whether this session has registered a code key. }
-        hasBiometricKey: { type: boolean, description: Whether this session has registered a biometric key. }
-        restrictedUntil: { type: string, format: date-time, description: Present while a password reset restricts sensitive actions. }
+        hasCodeKey:
+          {
+            type: boolean,
+            description: Whether this session has registered a code key.,
+          }
+        hasBiometricKey:
+          {
+            type: boolean,
+            description: Whether this session has registered a biometric key.,
+          }
+        restrictedUntil:
+          {
+            type: string,
+            format: date-time,
+            description: Present while a password reset restricts sensitive actions.,
+          }
         createdAt: { type: string, format: date-time }
         deletionRequestedAt: { type: string, format: date-time }
     LanguageChange:
       type: object
       additionalProperties: false
-      required: [ language ]
+      required: [language]
       properties:
         language: { $ref: '#/components/schemas/Language' }
     EmailChange:
       type: object
       additionalProperties: false
-      required: [ email ]
+      required: [email]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
     PhoneChange:
       type: object
       additionalProperties: false
-      required: [ phone ]
+      required: [phone]
       properties:
         phone: { $ref: '#/components/schemas/PhoneInput' }
     PasswordChange:
       type: object
       additionalProperties: false
-      required: [ currentPassword, newPassword ]
+      required: [currentPassword, newPassword]
       properties:
         currentPassword: { $ref: '#/components/schemas/PasswordInput' }
         newPassword: { $ref: '#/components/schemas/PasswordInput' }
     Device:
       type: object
-      required: [ id, isCurrent, signedInAt, lastActiveAt ]
+      required: [id, isCurrent, signedInAt, lastActiveAt]
       properties:
-        id: { type: string, format: uuid, description: The ID of the device's session. }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: The ID of the device's session.,
+          }
         name: { type: string }
         isCurrent: { type: boolean }
         signedInAt: { type: string, format: date-time }
-        lastActiveAt: { type: string, format: date-time, description: The latest token refresh. }
+        lastActiveAt:
+          {
+            type: string,
+            format: date-time,
+            description: The latest token refresh.,
+          }
     DeviceList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -2261,14 +2670,14 @@ components:
     PasswordResetRequest:
       type: object
       additionalProperties: false
-      required: [ email ]
+      required: [email]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
         language: { $ref: '#/components/schemas/Language' }
     PasswordReset:
       type: object
       additionalProperties: false
-      required: [ resetToken, newPassword, deviceId ]
+      required: [resetToken, newPassword, deviceId]
       properties:
         resetToken: { $ref: '#/components/schemas/AuthToken' }
         newPassword: { $ref: '#/components/schemas/PasswordInput' }
@@ -2277,55 +2686,104 @@ components:
     LostPhoneRequest:
       type: object
       additionalProperties: false
-      required: [ email, password ]
+      required: [email, password]
       properties:
         email: { $ref: '#/components/schemas/EmailInput' }
         password: { $ref: '#/components/schemas/PasswordInput' }
     DocumentType:
       type: string
-      enum: [ passport, id_card, residence_permit ]
+      enum: [passport, id_card, residence_permit]
     IdentityCheckForm:
       type: object
       additionalProperties: false
-      required: [ firstName, lastName, dateOfBirth, line1, city, postalCode, documentType, documentCountry, documentPhoto, selfie ]
+      required:
+        [
+          firstName,
+          lastName,
+          dateOfBirth,
+          line1,
+          city,
+          postalCode,
+          documentType,
+          documentCountry,
+          documentPhoto,
+          selfie,
+        ]
       properties:
         firstName: { type: string, maxLength: 60, example: Camille }
         lastName: { type: string, maxLength: 60, example: Martin }
-        dateOfBirth: { type: string, format: date, maxLength: 10, example: '1990-05-17' }
+        dateOfBirth:
+          { type: string, format: date, maxLength: 10, example: '1990-05-17' }
         line1: { type: string, maxLength: 100, example: 12 rue des Lilas }
         line2: { type: string, maxLength: 100 }
         city: { type: string, maxLength: 60, example: Lyon }
         postalCode: { type: string, maxLength: 12, example: '69003' }
         documentType: { $ref: '#/components/schemas/DocumentType' }
         documentCountry: { type: string, maxLength: 2, example: FR }
-        documentPhoto: { type: string, format: binary, description: JPEG or PNG of at most 10 MB and 50 megapixels. }
-        selfie: { type: string, format: binary, description: JPEG or PNG of at most 10 MB and 50 megapixels. }
+        documentPhoto:
+          {
+            type: string,
+            format: binary,
+            description: JPEG or PNG of at most 10 MB and 50 megapixels.,
+          }
+        selfie:
+          {
+            type: string,
+            format: binary,
+            description: JPEG or PNG of at most 10 MB and 50 megapixels.,
+          }
     Subscription:
       type: object
-      required: [ plan, willRenew, referralMonthsBanked, referralDaysBanked ]
+      required: [plan, willRenew, referralMonthsBanked, referralDaysBanked]
       properties:
         plan: { $ref: '#/components/schemas/PlanName' }
-        period: { type: string, enum: [ month, year, referral ] }
-        currentPeriodEnd: { type: string, format: date, description: The last UTC day of the current period. }
-        willRenew: { type: boolean, description: Whether the store charges again on `currentPeriodEnd`. }
-        referralMonthsBanked: { type: integer, description: Referral months that start when the store-billed period ends. }
-        referralDaysBanked: { type: integer, description: The days beyond whole months that were left of a referral period when the member subscribed. }
+        period: { type: string, enum: [month, year, referral] }
+        currentPeriodEnd:
+          {
+            type: string,
+            format: date,
+            description: The last UTC day of the current period.,
+          }
+        willRenew:
+          {
+            type: boolean,
+            description: Whether the store charges again on `currentPeriodEnd`.,
+          }
+        referralMonthsBanked:
+          {
+            type: integer,
+            description: Referral months that start when the store-billed period ends.,
+          }
+        referralDaysBanked:
+          {
+            type: integer,
+            description: The days beyond whole months that were left of a referral period when the member subscribed.,
+          }
     PlanAllowance:
       type: object
-      required: [ freeTransfers, freeAtmWithdrawals ]
+      required: [freeTransfers, freeAtmWithdrawals]
       properties:
         freeTransfers: { type: integer }
         freeAtmWithdrawals: { type: integer }
     PremiumPrices:
       type: object
-      required: [ monthlyMinor, yearlyMinor, yearlySavingMinor ]
+      required: [monthlyMinor, yearlyMinor, yearlySavingMinor]
       properties:
         monthlyMinor: { type: integer, format: int64 }
         yearlyMinor: { type: integer, format: int64 }
         yearlySavingMinor: { type: integer, format: int64 }
     PlanOverview:
       type: object
-      required: [ subscription, usage, currency, prices, freeAllowance, premiumAllowance, physicalCardFeeMinor ]
+      required:
+        [
+          subscription,
+          usage,
+          currency,
+          prices,
+          freeAllowance,
+          premiumAllowance,
+          physicalCardFeeMinor,
+        ]
       properties:
         subscription: { $ref: '#/components/schemas/Subscription' }
         usage: { $ref: '#/components/schemas/Usage' }
@@ -2337,22 +2795,34 @@ components:
     ReceiptSubmission:
       type: object
       additionalProperties: false
-      required: [ receipt ]
+      required: [receipt]
       properties:
-        receipt: { type: string, minLength: 1, maxLength: 16384, pattern: '^[!-~]+$', example: receipt }
+        receipt:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 16384,
+            pattern: '^[!-~]+$',
+            example: receipt,
+          }
     Referral:
       type: object
-      required: [ id, status, monthsEarned, createdAt ]
+      required: [id, status, monthsEarned, createdAt]
       properties:
         id: { type: string, format: uuid }
-        inviteeName: { type: string, description: First name and last initial. Absent before the identity check and after erasure. }
-        status: { type: string, enum: [ signed_up, qualified, rewarded, void ] }
+        inviteeName:
+          {
+            type: string,
+            description: First name and last initial. Absent before the identity check and after erasure.,
+          }
+        status: { type: string, enum: [signed_up, qualified, rewarded, void] }
         monthsEarned: { type: integer }
         createdAt: { type: string, format: date-time }
         rewardedAt: { type: string, format: date-time }
     ReferralOverview:
       type: object
-      required: [ referralCode, referrals, monthsEarned, monthsPerReferral, hasInviter ]
+      required:
+        [referralCode, referrals, monthsEarned, monthsPerReferral, hasInviter]
       properties:
         referralCode: { type: string }
         referrals:
@@ -2360,16 +2830,21 @@ components:
           items: { $ref: '#/components/schemas/Referral' }
         monthsEarned: { type: integer }
         monthsPerReferral: { type: integer }
-        hasInviter: { type: boolean, description: Whether the user has attached another member's code. }
+        hasInviter:
+          {
+            type: boolean,
+            description: Whether the user has attached another member's code.,
+          }
     ReferralCodeAttachment:
       type: object
       additionalProperties: false
-      required: [ referralCode ]
+      required: [referralCode]
       properties:
-        referralCode: { type: string, minLength: 1, maxLength: 32, example: 7KQ4MX2P }
+        referralCode:
+          { type: string, minLength: 1, maxLength: 32, example: 7KQ4MX2P }
     DataExport:
       type: object
-      required: [ exportedAt, data ]
+      required: [exportedAt, data]
       properties:
         exportedAt: { type: string, format: date-time }
         data: { type: object, additionalProperties: true }
@@ -2377,40 +2852,83 @@ components:
       type: object
       additionalProperties: false
       properties:
-        beneficiaryId: { type: string, format: uuid, description: The bank account for the remainder. Required when the balance is above zero. }
+        beneficiaryId:
+          {
+            type: string,
+            format: uuid,
+            description: The bank account for the remainder. Required when the balance is above zero.,
+          }
     ClosurePayout:
       type: object
-      required: [ amountMinor, beneficiaryName, status ]
+      required: [amountMinor, beneficiaryName, status]
       properties:
         amountMinor: { type: integer, format: int64 }
         beneficiaryName: { type: string }
-        status: { type: string, enum: [ pending, completed, failed ] }
+        status: { type: string, enum: [pending, completed, failed] }
     Closure:
       type: object
-      required: [ step, currency, balanceMinor, owedMinor, payableMinor, hasPendingItems, retainedUntil ]
+      required:
+        [
+          step,
+          currency,
+          balanceMinor,
+          owedMinor,
+          payableMinor,
+          hasPendingItems,
+          retainedUntil,
+        ]
       properties:
         step:
           type: string
-          enum: [ no_account, not_started, awaiting_pending_items, awaiting_repayment, awaiting_beneficiary, paying_out, closed ]
+          enum:
+            [
+              no_account,
+              not_started,
+              awaiting_pending_items,
+              awaiting_repayment,
+              awaiting_beneficiary,
+              paying_out,
+              closed,
+            ]
         currency: { $ref: '#/components/schemas/Currency' }
         balanceMinor: { type: integer, format: int64 }
         owedMinor: { type: integer, format: int64 }
-        payableMinor: { type: integer, format: int64, description: Money that reached the account after it closed. Support pays it out. }
+        payableMinor:
+          {
+            type: integer,
+            format: int64,
+            description: Money that reached the account after it closed. Support pays it out.,
+          }
         hasPendingItems: { type: boolean }
         payout: { $ref: '#/components/schemas/ClosurePayout' }
         closedAt: { type: string, format: date-time }
-        retainedUntil: { type: string, format: date, description: 'When identity and ledger records are purged. Until the account is closed, the date that closing today would give.' }
+        retainedUntil:
+          {
+            type: string,
+            format: date,
+            description: 'When identity and ledger records are purged. Until the account is closed, the date that closing today would give.',
+          }
         deletion: { $ref: '#/components/schemas/Deletion' }
     DeletionRequest:
       type: object
       additionalProperties: false
     Deletion:
       type: object
-      required: [ deletionRequestedAt, erasureDate ]
+      required: [deletionRequestedAt, erasureDate]
       properties:
         deletionRequestedAt: { type: string, format: date-time }
-        erasureDate: { type: string, format: date, description: When everything that the law does not require is erased. }
-        retainedUntil: { type: string, format: date, description: 'When identity and ledger records are purged. Absent for a prospect, of whom nothing is kept.' }
+        erasureDate:
+          {
+            type: string,
+            format: date,
+            description: When everything that the law does not require is erased.,
+          }
+        retainedUntil:
+          {
+            type: string,
+            format: date,
+            description: 'When identity and ledger records are purged. Absent for a prospect, of whom nothing is kept.',
+          }
     DestinationCountry:
       type: string
       description: An ISO 3166-1 alpha-2 code.
@@ -2425,27 +2943,31 @@ components:
       example: USD
     TransferType:
       type: string
-      enum: [ member, bank, phone, world ]
+      enum: [member, bank, phone, world]
     MemberSearch:
       type: object
       additionalProperties: false
-      required: [ contact ]
+      required: [contact]
       properties:
         contact: { type: string, maxLength: 320, example: lea@example.com }
     Payee:
       type: object
       description: Has `recipientUserId`, `beneficiary` or `phoneNumber`, or none of them once the member or beneficiary is deleted.
-      required: [ type, name, receiveCurrency ]
+      required: [type, name, receiveCurrency]
       properties:
         type: { $ref: '#/components/schemas/TransferType' }
-        name: { type: string, description: "A member's first name and last initial, a beneficiary's name, or a mobile operator." }
+        name:
+          {
+            type: string,
+            description: "A member's first name and last initial, a beneficiary's name, or a mobile operator.",
+          }
         receiveCurrency: { type: string }
         recipientUserId: { type: string, format: uuid }
         beneficiary: { $ref: '#/components/schemas/Beneficiary' }
         phoneNumber: { type: string }
     PayeeList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
@@ -2454,18 +2976,32 @@ components:
       type: object
       description: Takes `iban`, or the fields of the country's `accountFormat`. Case, spaces and hyphens in bank details are ignored.
       additionalProperties: false
-      required: [ name ]
+      required: [name]
       properties:
         name: { type: string, maxLength: 200, example: Anna Weber }
         country: { $ref: '#/components/schemas/DestinationCountry' }
         iban: { type: string, maxLength: 100, example: DE89370400440532013000 }
         bic: { type: string, maxLength: 100 }
         sortCode: { type: string, maxLength: 100 }
-        bankCode: { type: string, maxLength: 100, description: 'A routing number, transit number, BSB or IFSC.' }
+        bankCode:
+          {
+            type: string,
+            maxLength: 100,
+            description: 'A routing number, transit number, BSB or IFSC.',
+          }
         accountNumber: { type: string, maxLength: 100 }
     Beneficiary:
       type: object
-      required: [ id, userId, name, country, formattedAccount, transferType, referenceMaxLength ]
+      required:
+        [
+          id,
+          userId,
+          name,
+          country,
+          formattedAccount,
+          transferType,
+          referenceMaxLength,
+        ]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
@@ -2476,32 +3012,44 @@ components:
         sortCode: { type: string }
         bankCode: { type: string }
         accountNumber: { type: string }
-        formattedAccount: { type: string, description: 'The IBAN, or the bank code and account number, formatted for display.' }
+        formattedAccount:
+          {
+            type: string,
+            description: 'The IBAN, or the bank code and account number, formatted for display.',
+          }
         transferType: { $ref: '#/components/schemas/TransferType' }
         referenceMaxLength: { type: integer }
     BeneficiaryList:
       type: object
-      required: [ items ]
+      required: [items]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/Beneficiary' }
     NameCheck:
       type: object
-      required: [ outcome ]
+      required: [outcome]
       properties:
-        outcome: { type: string, enum: [ match, close_match, no_match, unavailable ] }
+        outcome:
+          { type: string, enum: [match, close_match, no_match, unavailable] }
         holderName: { type: string, description: Only for a close match. }
     PhoneOfferSearch:
       type: object
       additionalProperties: false
-      required: [ phoneNumber ]
+      required: [phoneNumber]
       properties:
         country: { $ref: '#/components/schemas/DestinationCountry' }
-        phoneNumber: { type: string, maxLength: 40, example: '+33612345678', description: A national number needs `country`. }
+        phoneNumber:
+          {
+            type: string,
+            maxLength: 40,
+            example: '+33612345678',
+            description: A national number needs `country`.,
+          }
     PhoneOffer:
       type: object
-      required: [ id, priceMinor, receiveAmountMinor, receiveCurrency, receiveExponent ]
+      required:
+        [id, priceMinor, receiveAmountMinor, receiveCurrency, receiveExponent]
       properties:
         id: { type: string }
         priceMinor: { type: integer, format: int64 }
@@ -2510,7 +3058,7 @@ components:
         receiveExponent: { type: integer }
     PhoneOfferList:
       type: object
-      required: [ phoneNumber, operatorName, currency, offers ]
+      required: [phoneNumber, operatorName, currency, offers]
       properties:
         phoneNumber: { type: string, description: In E.164 format. }
         operatorName: { type: string }
@@ -2524,10 +3072,11 @@ components:
         The fields that identify an account: `iban` (with an optional `bic`); `sort_code` (`sortCode`, `accountNumber`);
         `routing_number`, `transit_number`, `bsb` and `ifsc` (`bankCode`, `accountNumber`); `clabe` (`accountNumber`);
         `bic` (`bic`, `accountNumber`).
-      enum: [ iban, sort_code, routing_number, transit_number, bsb, ifsc, clabe, bic ]
+      enum:
+        [iban, sort_code, routing_number, transit_number, bsb, ifsc, clabe, bic]
     Destination:
       type: object
-      required: [ country, accountFormat, defaultCurrency, currencies ]
+      required: [country, accountFormat, defaultCurrency, currencies]
       properties:
         country: { type: string }
         accountFormat: { $ref: '#/components/schemas/AccountFormat' }
@@ -2538,12 +3087,29 @@ components:
           items: { type: string }
     Quote:
       type: object
-      required: [ id, amountMinor, sendCurrency, feeMinor, rate, receiveAmountMinor, receiveCurrency, receiveExponent, createdAt, expiresAt ]
+      required:
+        [
+          id,
+          amountMinor,
+          sendCurrency,
+          feeMinor,
+          rate,
+          receiveAmountMinor,
+          receiveCurrency,
+          receiveExponent,
+          createdAt,
+          expiresAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         amountMinor: { type: integer, format: int64 }
         sendCurrency: { $ref: '#/components/schemas/Currency' }
-        feeMinor: { type: integer, format: int64, description: Comes out of `amountMinor`. }
+        feeMinor:
+          {
+            type: integer,
+            format: int64,
+            description: Comes out of `amountMinor`.,
+          }
         rate: { $ref: '#/components/schemas/Rate' }
         receiveAmountMinor: { type: integer, format: int64 }
         receiveCurrency: { type: string }
@@ -2561,50 +3127,106 @@ components:
         `phone` takes `phoneNumber` and `offerId`. `world` takes `beneficiaryId`, and either `quoteId`, or
         `amountMinor` and `receiveCurrency` for a new price.
       additionalProperties: false
-      required: [ type ]
+      required: [type]
       properties:
         type: { $ref: '#/components/schemas/TransferType' }
         amountMinor: { type: integer, format: int64, example: 1000 }
-        note: { type: string, maxLength: 500, description: 'The note to a member or the payment reference: at most 140 characters, or 18 to a UK sort code.' }
+        note:
+          {
+            type: string,
+            maxLength: 500,
+            description: 'The note to a member or the payment reference: at most 140 characters, or 18 to a UK sort code.',
+          }
         recipientUserId: { type: string, format: uuid }
         beneficiaryId: { type: string, format: uuid }
         quoteId: { type: string, format: uuid }
         receiveCurrency: { $ref: '#/components/schemas/CurrencyCode' }
-        phoneNumber: { type: string, maxLength: 40, description: In international format. }
+        phoneNumber:
+          { type: string, maxLength: 40, description: In international format. }
         offerId: { type: string, maxLength: 64 }
     TransferSubmission:
       type: object
       additionalProperties: false
-      required: [ draftId, idempotencyKey, amountMinor, feeMinor ]
+      required: [draftId, idempotencyKey, amountMinor, feeMinor]
       properties:
         draftId: { type: string, format: uuid }
         idempotencyKey: { type: string, format: uuid }
-        amountMinor: { type: integer, format: int64, description: 'The amount that the member reviewed, so that the confirmation signs it.' }
-        feeMinor: { type: integer, format: int64, description: The fee that the member reviewed. }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            description: 'The amount that the member reviewed, so that the confirmation signs it.',
+          }
+        feeMinor:
+          {
+            type: integer,
+            format: int64,
+            description: The fee that the member reviewed.,
+          }
     TransferReview:
       type: object
-      required: [ balanceAfterMinor ]
+      required: [balanceAfterMinor]
       properties:
         balanceAfterMinor: { type: integer, format: int64 }
         usage: { $ref: '#/components/schemas/Usage' }
-        duplicateSentAt: { type: string, format: date-time, description: 'When the same payee got the same amount, if within the last 10 minutes.' }
+        duplicateSentAt:
+          {
+            type: string,
+            format: date-time,
+            description: 'When the same payee got the same amount, if within the last 10 minutes.',
+          }
     Transfer:
       type: object
-      required: [ id, type, status, isInstant, payee, amountMinor, feeMinor, totalMinor, sendCurrency, receiveAmountMinor, receiveCurrency, receiveExponent, createdAt, expiresAt ]
+      required:
+        [
+          id,
+          type,
+          status,
+          isInstant,
+          payee,
+          amountMinor,
+          feeMinor,
+          totalMinor,
+          sendCurrency,
+          receiveAmountMinor,
+          receiveCurrency,
+          receiveExponent,
+          createdAt,
+          expiresAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/TransferType' }
-        status: { type: string, enum: [ draft, submitted, completed, failed ] }
-        failureReason: { type: string, enum: [ not_sent, rejected, returned ] }
+        status: { type: string, enum: [draft, submitted, completed, failed] }
+        failureReason: { type: string, enum: [not_sent, rejected, returned] }
         payee: { $ref: '#/components/schemas/Payee' }
-        payeeAccount: { type: string, description: 'The IBAN, or the bank code and account number, formatted for display.' }
+        payeeAccount:
+          {
+            type: string,
+            description: 'The IBAN, or the bank code and account number, formatted for display.',
+          }
         recipientUserId: { type: string, format: uuid }
-        beneficiaryId: { type: string, format: uuid, description: Absent once the beneficiary is deleted. }
+        beneficiaryId:
+          {
+            type: string,
+            format: uuid,
+            description: Absent once the beneficiary is deleted.,
+          }
         phoneNumber: { type: string }
         note: { type: string }
-        amountMinor: { type: integer, format: int64, description: The amount that the member entered. }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            description: The amount that the member entered.,
+          }
         feeMinor: { type: integer, format: int64 }
-        totalMinor: { type: integer, format: int64, description: What leaves the account. }
+        totalMinor:
+          {
+            type: integer,
+            format: int64,
+            description: What leaves the account.,
+          }
         sendCurrency: { $ref: '#/components/schemas/Currency' }
         rate: { $ref: '#/components/schemas/Rate' }
         receiveAmountMinor: { type: integer, format: int64 }
@@ -2613,16 +3235,22 @@ components:
         idempotencyKey: { type: string, format: uuid }
         transactionId: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
-        expiresAt: { type: string, format: date-time, description: When the draft can no longer be submitted. }
+        expiresAt:
+          {
+            type: string,
+            format: date-time,
+            description: When the draft can no longer be submitted.,
+          }
         quoteExpiresAt: { type: string, format: date-time }
         submittedAt: { type: string, format: date-time }
         completedAt: { type: string, format: date-time }
         failedAt: { type: string, format: date-time }
-        isInstant: { type: boolean, description: The payee has a Florin account. }
+        isInstant:
+          { type: boolean, description: The payee has a Florin account. }
         review: { $ref: '#/components/schemas/TransferReview' }
     PayoutResultEvent:
       type: object
-      required: [ payoutId, status ]
+      required: [payoutId, status]
       properties:
         payoutId: { type: string, format: uuid }
-        status: { type: string, enum: [ completed, failed, returned ] }
+        status: { type: string, enum: [completed, failed, returned] }

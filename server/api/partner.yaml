@@ -11,7 +11,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: createCharge
-      tags: [ charges ]
+      tags: [charges]
       summary: Charge a debit card
       requestBody:
         required: true
@@ -26,7 +26,7 @@ paths:
               schema: { $ref: '#/components/schemas/Charge' }
     get:
       operationId: getCharge
-      tags: [ charges ]
+      tags: [charges]
       summary: Look up a charge
       responses:
         '200':
@@ -41,7 +41,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: issueCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Issue a virtual card, or produce and ship a physical card
       requestBody:
         required: true
@@ -56,7 +56,7 @@ paths:
               schema: { $ref: '#/components/schemas/IssuedCard' }
     delete:
       operationId: closeCard
-      tags: [ cards ]
+      tags: [cards]
       summary: Close a card permanently
       responses:
         '204':
@@ -66,7 +66,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     get:
       operationId: getCardDetails
-      tags: [ cards ]
+      tags: [cards]
       summary: Get the full number and CVV
       responses:
         '200':
@@ -79,7 +79,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: setCardPin
-      tags: [ cards ]
+      tags: [cards]
       summary: Set the PIN of a physical card
       requestBody:
         required: true
@@ -94,7 +94,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: reportChallengeResult
-      tags: [ cards ]
+      tags: [cards]
       summary: Report the final result of a 3-D Secure challenge and its payment
       requestBody:
         required: true
@@ -109,7 +109,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: issueAccountNumber
-      tags: [ accounts ]
+      tags: [accounts]
       summary: Issue the account number of a user
       requestBody:
         required: true
@@ -127,7 +127,7 @@ paths:
       - $ref: '#/components/parameters/ID'
     put:
       operationId: createPayout
-      tags: [ payouts ]
+      tags: [payouts]
       summary: Pay a bank account or top up a mobile number
       description: A payout that the partner refuses has the status `failed`. Any other reply leaves the outcome unknown.
       requestBody:
@@ -143,7 +143,7 @@ paths:
               schema: { $ref: '#/components/schemas/Payout' }
     get:
       operationId: getPayout
-      tags: [ payouts ]
+      tags: [payouts]
       summary: Look up a payout
       responses:
         '200':
@@ -156,7 +156,7 @@ paths:
   /payee-checks:
     post:
       operationId: checkPayeeName
-      tags: [ payouts ]
+      tags: [payouts]
       summary: Ask the payee's bank whether a name matches the account holder
       requestBody:
         required: true
@@ -172,7 +172,7 @@ paths:
   /airtime-offers:
     post:
       operationId: listAirtimeOffers
-      tags: [ payouts ]
+      tags: [payouts]
       summary: List the top-up offers for a mobile number
       requestBody:
         required: true
@@ -199,22 +199,28 @@ components:
   schemas:
     ChargeRequest:
       type: object
-      required: [ amountMinor, currency, cardNumber, cardExpiry, cardCvv, expiresAt ]
+      required:
+        [amountMinor, currency, cardNumber, cardExpiry, cardCvv, expiresAt]
       properties:
         amountMinor: { type: integer, format: int64 }
         currency: { type: string }
         cardNumber: { type: string }
         cardExpiry: { type: string }
         cardCvv: { type: string }
-        expiresAt: { type: string, format: date-time, description: The partner declines a request that arrives after this time. }
+        expiresAt:
+          {
+            type: string,
+            format: date-time,
+            description: The partner declines a request that arrives after this time.,
+          }
     Charge:
       type: object
-      required: [ status ]
+      required: [status]
       properties:
-        status: { type: string, enum: [ pending, succeeded, declined ] }
+        status: { type: string, enum: [pending, succeeded, declined] }
     CardRequest:
       type: object
-      required: [ userId, holderName, currency, validUntil ]
+      required: [userId, holderName, currency, validUntil]
       properties:
         userId: { type: string, format: uuid }
         holderName: { type: string }
@@ -224,7 +230,7 @@ components:
     CardDeliveryAddress:
       type: object
       description: Present for a physical card only.
-      required: [ line1, line2, postalCode, city, country ]
+      required: [line1, line2, postalCode, city, country]
       properties:
         line1: { type: string }
         line2: { type: string }
@@ -233,31 +239,35 @@ components:
         country: { type: string }
     IssuedCard:
       type: object
-      required: [ last4, validUntil ]
+      required: [last4, validUntil]
       properties:
         last4: { type: string }
         validUntil: { type: string, format: date }
     CardDetails:
       type: object
-      required: [ number, cvv ]
+      required: [number, cvv]
       properties:
         number: { type: string }
         cvv: { type: string }
     CardPin:
       type: object
-      required: [ pin ]
+      required: [pin]
       properties:
         pin: { type: string }
     ChallengeResult:
       type: object
-      required: [ paymentId, result, paymentApproved ]
+      required: [paymentId, result, paymentApproved]
       properties:
         paymentId: { type: string }
-        result: { type: string, enum: [ approved, declined, expired ] }
-        paymentApproved: { type: boolean, description: 'False after an approved challenge when the authorization failed, for example for lack of funds.' }
+        result: { type: string, enum: [approved, declined, expired] }
+        paymentApproved:
+          {
+            type: boolean,
+            description: 'False after an approved challenge when the authorization failed, for example for lack of funds.',
+          }
     AccountNumberRequest:
       type: object
-      required: [ holderName, currency, residenceCountry ]
+      required: [holderName, currency, residenceCountry]
       properties:
         holderName: { type: string }
         currency: { type: string }
@@ -271,7 +281,7 @@ components:
         accountNumber: { type: string }
     PayeeAccount:
       type: object
-      required: [ name, country ]
+      required: [name, country]
       properties:
         name: { type: string }
         country: { type: string }
@@ -283,11 +293,29 @@ components:
     PayoutRequest:
       type: object
       description: Has `account` for the types `bank` and `world`, and `phoneNumber` and `offerId` for `phone`.
-      required: [ type, senderId, amountMinor, currency, receiveAmountMinor, receiveCurrency ]
+      required:
+        [
+          type,
+          senderId,
+          amountMinor,
+          currency,
+          receiveAmountMinor,
+          receiveCurrency,
+        ]
       properties:
-        type: { type: string, enum: [ bank, phone, world ] }
-        senderId: { type: string, format: uuid, description: The ID that the sender's account number was issued for. }
-        amountMinor: { type: integer, format: int64, description: 'What Florin pays the partner, without its own fee.' }
+        type: { type: string, enum: [bank, phone, world] }
+        senderId:
+          {
+            type: string,
+            format: uuid,
+            description: The ID that the sender's account number was issued for.,
+          }
+        amountMinor:
+          {
+            type: integer,
+            format: int64,
+            description: 'What Florin pays the partner, without its own fee.',
+          }
         currency: { type: string }
         receiveAmountMinor: { type: integer, format: int64 }
         receiveCurrency: { type: string }
@@ -297,24 +325,30 @@ components:
         offerId: { type: string, x-go-type-skip-optional-pointer: true }
     Payout:
       type: object
-      required: [ status ]
+      required: [status]
       properties:
-        status: { type: string, enum: [ pending, completed, failed, returned ] }
+        status: { type: string, enum: [pending, completed, failed, returned] }
     PayeeCheck:
       type: object
-      required: [ outcome ]
+      required: [outcome]
       properties:
-        outcome: { type: string, enum: [ match, close_match, no_match, unavailable ] }
-        holderName: { type: string, description: Only for a close match., x-go-type-skip-optional-pointer: true }
+        outcome:
+          { type: string, enum: [match, close_match, no_match, unavailable] }
+        holderName:
+          {
+            type: string,
+            description: Only for a close match.,
+            x-go-type-skip-optional-pointer: true,
+          }
     AirtimeOfferRequest:
       type: object
-      required: [ phoneNumber, currency ]
+      required: [phoneNumber, currency]
       properties:
         phoneNumber: { type: string, description: In E.164 format. }
         currency: { type: string, description: The currency of the prices. }
     AirtimeOffer:
       type: object
-      required: [ id, priceMinor, receiveAmountMinor, receiveCurrency ]
+      required: [id, priceMinor, receiveAmountMinor, receiveCurrency]
       properties:
         id: { type: string, maxLength: 64 }
         priceMinor: { type: integer, format: int64 }
@@ -322,7 +356,7 @@ components:
         receiveCurrency: { type: string }
     AirtimeOfferList:
       type: object
-      required: [ operatorName, offers ]
+      required: [operatorName, offers]
       properties:
         operatorName: { type: string }
         offers:

@@ -34,10 +34,16 @@ func (s *Service) ApplyPayoutResult(ctx context.Context, id uuid.UUID, status Pa
 		}
 		return applyResult(tx, &transfer, sender, status, now)
 	})
-	if err == nil && isApplied {
+	if err != nil {
+		return err
+	}
+	if isApplied {
 		s.publishChange(ctx, transfer)
 	}
-	return err
+	if status == PayoutCompleted && transfer.FailureReason == ReasonRejected {
+		s.Logger.ErrorContext(ctx, "partner completed a payout that it had failed and that is refunded", "transfer_id", id)
+	}
+	return nil
 }
 
 // lockPayoutSender takes the lock that serializes the results of a payout. Locking the transfer

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { isGuessableCode } from '../../../security/lockPolicy';
 import { Screen } from '../../common';
 import { CodeEntry } from './CodeEntry';
@@ -23,6 +24,7 @@ export function NewCodeScreen({
   const [firstCode, setFirstCode] = useState<string>();
   const [problem, setProblem] = useState<'guessable' | 'mismatch'>();
   const isRepeating = firstCode !== undefined;
+  useAnnouncement(isRepeating ? t('lock.newCode.repeatTitle') : undefined);
 
   const startOver = () => setFirstCode(undefined);
   usePreventRemove(isRepeating, startOver);

@@ -38,6 +38,7 @@ type MemberOptions struct {
 	LastName         string        `json:"lastName"`
 	Email            string        `json:"email"`
 	Phone            string        `json:"phone"`
+	Address          user.Address  `json:"-"`
 	Password         string        `json:"password"`
 	Language         user.Language `json:"language"`
 	DeviceID         string        `json:"deviceId"`
@@ -167,7 +168,7 @@ func buildDetails(options MemberOptions) user.Details {
 		FirstName:   options.FirstName,
 		LastName:    options.LastName,
 		DateOfBirth: new(time.Date(1990, time.May, 17, 0, 0, 0, 0, time.UTC)),
-		Address:     address,
+		Address:     cmp.Or(options.Address, address),
 	}
 }
 

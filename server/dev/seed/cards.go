@@ -33,7 +33,7 @@ func (h *history) addCards() {
 	}
 	h.addCamilleExceptions()
 
-	h.addCardOrder(h.end.Add(-4*oneDay), &h.lea, user.Address{Line1: "18 rue du Bailli", PostalCode: "1050", City: "Ixelles"})
+	h.addCardOrder(h.end.Add(-4*oneDay), &h.lea, leaAddress)
 	h.addShipment(h.end.Add(-2*oneDay), &h.lea, apigen.CardShipmentEventStatusShipped)
 }
 
@@ -41,7 +41,7 @@ func (h *history) addCards() {
 func (h *history) addCamillePhysicalCard() time.Time {
 	orderTime := h.start.Add(10 * time.Hour)
 	activationTime := orderTime.Add(5*oneDay + 8*time.Hour)
-	h.addCardOrder(orderTime, &h.camille, user.Address{Line1: "12 rue Oberkampf", PostalCode: "75011", City: "Paris"})
+	h.addCardOrder(orderTime, &h.camille, camilleAddress)
 	h.addShipment(orderTime.Add(2*oneDay), &h.camille, apigen.CardShipmentEventStatusShipped)
 	h.addShipment(orderTime.Add(5*oneDay), &h.camille, apigen.CardShipmentEventStatusDelivered)
 	h.add(activationTime, func(ctx context.Context) error {

@@ -9,6 +9,7 @@ import (
 	"florin/server/dev/devserver"
 	"florin/server/dev/simulator"
 	"florin/server/internal/topup"
+	"florin/server/internal/user"
 )
 
 const password = "florin-demo-password"
@@ -20,10 +21,16 @@ var Logins = []devserver.Login{
 	{Name: "Oliver Hughes", Email: "oliver@florin.example", Password: password, Description: "United Kingdom, GBP, Free"},
 }
 
+var (
+	camilleAddress = user.Address{Line1: "12 rue Oberkampf", PostalCode: "75011", City: "Paris"}
+	leaAddress     = user.Address{Line1: "18 rue du Bailli", PostalCode: "1050", City: "Ixelles"}
+	oliverAddress  = user.Address{Line1: "5 Cotham Vale", PostalCode: "BS6 6HS", City: "Bristol"}
+)
+
 func (h *history) addMembers() {
-	h.addMember(&h.camille, Logins[0], devserver.MemberOptions{FirstName: "Camille", LastName: "Martin", ResidenceCountry: "FR", Phone: "+33612345678"})
-	h.addMember(&h.lea, Logins[1], devserver.MemberOptions{FirstName: "Léa", LastName: "Bernard", ResidenceCountry: "BE", Phone: "+32470123456"})
-	h.addMember(&h.oliver, Logins[2], devserver.MemberOptions{FirstName: "Oliver", LastName: "Hughes", ResidenceCountry: "GB", Phone: "+447400123456"})
+	h.addMember(&h.camille, Logins[0], devserver.MemberOptions{FirstName: "Camille", LastName: "Martin", ResidenceCountry: "FR", Phone: "+33612345678", Address: camilleAddress})
+	h.addMember(&h.lea, Logins[1], devserver.MemberOptions{FirstName: "Léa", LastName: "Bernard", ResidenceCountry: "BE", Phone: "+32470123456", Address: leaAddress})
+	h.addMember(&h.oliver, Logins[2], devserver.MemberOptions{FirstName: "Oliver", LastName: "Hughes", ResidenceCountry: "GB", Phone: "+447400123456", Address: oliverAddress})
 }
 
 // addMember creates the member in target, who then makes a first top-up.

@@ -4,9 +4,11 @@ import { createFormatter } from './formatter';
 
 // Without an offset these times are local, so the tests pass in any time zone.
 function createTestFormatter(language: Language = 'en') {
-  return createFormatter(language, i18n.getFixedT(language), {
-    now: () => new Date(2027, 0, 10, 0, 30).getTime(),
-  });
+  return createFormatter(
+    language,
+    i18n.getFixedT(language),
+    new Date(2027, 0, 10).getTime()
+  );
 }
 
 describe('day', () => {

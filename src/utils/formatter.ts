@@ -3,7 +3,6 @@ import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../locales/language';
-import type { Clock } from '../services';
 import { getCountryName } from './countries';
 import { type DateInput, formatDate, parseDate } from './dates';
 import { formatDecimal, formatMoney, type MoneyOptions } from './money';
@@ -12,11 +11,11 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Binds every display format to `language`. The examples are English. */
+/** Binds every display format to `language`, and relative dates to `todayMs`. The examples are English. */
 export function createFormatter(
   language: Language,
   t: TFunction,
-  clock: Clock
+  todayMs: number
 ) {
   const formatPattern = (input: DateInput, pattern: string) =>
     formatDate(input, pattern, language);
@@ -24,14 +23,14 @@ export function createFormatter(
   const formatAddingYear = (input: DateInput, pattern: string) =>
     formatPattern(
       input,
-      isSameYear(parseDate(input), clock.now()) ? pattern : `${pattern} yyyy`
+      isSameYear(parseDate(input), todayMs) ? pattern : `${pattern} yyyy`
     );
   const formatShortDate = (input: DateInput) =>
     formatAddingYear(input, 'd MMM');
   const formatWeekday = (input: DateInput) =>
     capitalizeText(formatAddingYear(input, 'EEEE d MMMM'));
   const countDaysAgo = (input: DateInput) =>
-    differenceInCalendarDays(clock.now(), parseDate(input));
+    differenceInCalendarDays(todayMs, parseDate(input));
   const getRelativeDay = (input: DateInput) =>
     [t('common.today'), t('common.yesterday')][countDaysAgo(input)];
   const formatShortDay = (input: DateInput) =>

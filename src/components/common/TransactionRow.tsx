@@ -30,6 +30,9 @@ function describeTransaction(
   timeText: string
 ): string {
   const { status, kind, counterparty, note, category } = transaction;
+  if (transaction.refundedTransactionId) {
+    return `${t('transaction.refund')} · ${timeText}`;
+  }
   if (status === 'completed') {
     const detail = kind === 'topup' ? counterparty : note;
     return `${detail || t(`common.categories.${category}`)} · ${timeText}`;

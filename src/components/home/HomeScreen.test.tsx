@@ -5,9 +5,12 @@ import { renderWithServices, TestServerError } from '../../../dev/testing';
 import {
   buildAccount,
   buildHome,
+  buildTransaction,
 } from '../../../dev/testServer/routes/account';
 import type { Schema } from '../../api/types';
 import { HomeScreen } from './HomeScreen';
+
+const DAY_MS = 24 * 60 * 60_000;
 
 async function renderHome(overrides: Partial<Schema<'Home'>> = {}) {
   const environment = await renderWithServices(<HomeScreen />, {
@@ -33,6 +36,33 @@ describe('HomeScreen', () => {
     await renderHome();
 
     expect(screen.getByText('€1,284.50')).toBeOnTheScreen();
+  });
+
+  it('labels a refund', async () => {
+    await renderHome({
+      recentTransactions: [
+        buildTransaction({
+          createdAt: '2027-01-10T12:42',
+          refundedTransactionId: 'purchase-id',
+        }),
+      ],
+    });
+
+    expect(screen.getByText('Refund · 12:42')).toBeOnTheScreen();
+  });
+
+  it('updates the day of a transaction after a night in the background', async () => {
+    const { device } = await renderHome({
+      recentTransactions: [buildTransaction({ createdAt: '2027-01-10T12:42' })],
+    });
+    act(() => device.update({ appStatus: 'background' }));
+
+    const clockOffsetMs = device.getState().clockOffsetMs + DAY_MS;
+    await act(async () =>
+      device.update({ clockOffsetMs, appStatus: 'active' })
+    );
+
+    expect(screen.getByText('Groceries · Yesterday')).toBeOnTheScreen();
   });
 
   it('shows the free uses of the month', async () => {
@@ -110,7 +140,7 @@ describe('HomeScreen', () => {
     await pullToRefresh();
 
     expect(
-      await screen.findByText('Could not refresh · Last updated 12:44')
+      await screen.findByText("Couldn't refresh · Last updated 12:44")
     ).toBeOnTheScreen();
     expect(screen.getByText('€1,284.50')).toBeOnTheScreen();
   });

@@ -8,14 +8,14 @@ export const home = {
   topUp: 'Top up',
   send: 'Send',
   cards: 'Cards',
-  refreshFailed: 'Could not refresh · Last updated {{time}}',
+  refreshFailed: "Couldn't refresh · Last updated {{time}}",
   spending: {
     title: 'Spent in {{month}}',
     budget: 'Budget',
     summary: '{{total}} spent in {{month}}. {{categories}}',
     remainder: 'All the rest',
     empty: 'Nothing spent yet',
-    emptyDetail: 'Set a budget for this month',
+    emptyDetail: "See this month's budget",
   },
   recent: 'Recent',
   firstUse: {
@@ -27,7 +27,7 @@ export const home = {
     view: 'View',
     frozen: {
       title: 'Your account is frozen',
-      message: 'It can receive money, but it cannot pay or send.',
+      message: "It can receive money, but it can't pay or send.",
       action: 'Get help',
     },
     closing: {

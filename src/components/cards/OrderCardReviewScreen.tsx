@@ -5,6 +5,7 @@ import { refreshCards, useListCardsQuery } from '../../api/endpoints/cards';
 import { type ApiError, convertToApiError } from '../../api/errors';
 import type { Schema } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -34,6 +35,7 @@ export function OrderCardReviewScreen({
 }: ScreenProps<'OrderCardReview'>) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { user } = useCurrentUser();
   const isOffline = useIsOffline();
   const dispatch = useAppDispatch();
   const { sendConfirmed, biometricIcon } = useConfirmation();
@@ -141,7 +143,7 @@ export function OrderCardReviewScreen({
       <Panel>
         <DetailRow
           label={t('cards.order.deliverTo')}
-          value={formatAddress(address)}
+          value={formatAddress(address, user?.residenceCountry)}
         />
         <DetailRow
           label={t('cards.order.validity')}

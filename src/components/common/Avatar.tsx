@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Badge, BADGE_SIZE } from './IconBadge';
 
 const AVATAR_COLORS = ['teal', 'violet', 'outgoing', 'accent', 'pink'] as const;
+const HASH_MULTIPLIER = 29;
 
 interface AvatarProps {
   name: string;
@@ -13,11 +14,11 @@ interface AvatarProps {
 
 /** Depends on the initials only, so "Léa B." and "Léa Bernard" look the same. */
 function selectColor(initials: string): ColorName {
-  const codeSum = Array.from(initials).reduce(
-    (sum, letter) => sum + letter.charCodeAt(0),
+  const hash = Array.from(initials).reduce(
+    (value, letter) => value * HASH_MULTIPLIER + letter.charCodeAt(0),
     0
   );
-  return AVATAR_COLORS[codeSum % AVATAR_COLORS.length] ?? 'accent';
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length] ?? 'accent';
 }
 
 export function Avatar({ name, size = BADGE_SIZE, color }: AvatarProps) {

@@ -118,7 +118,11 @@ export function Screen({
           <View style={[contentStyle, styles.fill]}>{content}</View>
         )}
         {footer ? (
-          <View style={[styles.gutters, styles.footer]}>{footer}</View>
+          <View
+            style={[styles.gutters, styles.footer, scroll && styles.footerFade]}
+          >
+            {footer}
+          </View>
         ) : null}
       </View>
     </KeyboardAvoidingView>
@@ -141,5 +145,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+  },
+  // Overflowing content fades out above the footer, within its bottom padding.
+  footerFade: {
+    backgroundColor: colors.background,
+    boxShadow: `0 -6px 8px ${colors.background}`,
   },
 });

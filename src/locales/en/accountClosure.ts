@@ -18,7 +18,7 @@ export const accountClosure = {
     profile: 'You and your devices',
     profileHint: 'Personal details, identity checks and settings',
     money: 'Your money',
-    moneyHint: 'Every transaction, transfer, payee and budget',
+    moneyHint: 'Every transaction, transfer, recipient and budget',
     cards: 'Cards and plan',
     cardsHint: 'Never a full card number or a PIN',
     warning: 'The file is not encrypted. Keep it somewhere private.',
@@ -39,7 +39,7 @@ export const accountClosure = {
     closes: 'Your account closes now',
     closesHint: 'Your cards and account number stop working',
     erased: 'What we erase',
-    erasedHint: 'Contact details, devices, payees, budgets and settings',
+    erasedHint: 'Contact details, devices, recipients, budgets and settings',
     kept: 'What the law makes us keep',
     keptHint:
       'Identity and payment records, until {{date}}. Then they are deleted too.',

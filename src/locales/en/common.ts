@@ -22,7 +22,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   loading: 'Loading',
-  loadFailed: 'This did not load',
+  loadFailed: "This didn't load",
   progress: 'Progress',
   noFee: 'No fee',
   feeAmount: 'Fee {{amount}}',

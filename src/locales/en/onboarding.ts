@@ -158,15 +158,20 @@ export const onboarding = {
     rejected: {
       title: "We couldn't confirm your identity",
       reasons: {
+        document_unreadable: "We couldn't read your ID.",
+        document_expired: 'Your ID has expired.',
+        document_not_accepted: "We can't accept this document.",
+        selfie_mismatch: "We couldn't match your selfie to your ID.",
+        details_mismatch: "Your name or date of birth doesn't match your ID.",
+      },
+      advice: {
         document_unreadable:
-          "We couldn't read your ID. Photograph it flat, in good light and without glare.",
-        document_expired: 'Your ID has expired. Use one that is still valid.',
+          'Photograph it flat, in good light and without glare.',
+        document_expired: 'Use one that is still valid.',
         document_not_accepted:
-          "We can't accept this document. Use a passport, ID card or residence permit from the country where you live.",
-        selfie_mismatch:
-          "We couldn't match your selfie to your ID. Face the camera, without a hat or sunglasses.",
-        details_mismatch:
-          "Your name or date of birth doesn't match your ID. Enter them exactly as printed.",
+          'Use a passport, ID card or residence permit from the country where you live.',
+        selfie_mismatch: 'Face the camera, without a hat or sunglasses.',
+        details_mismatch: 'Enter them exactly as printed.',
       },
       triesLeft_one: 'You have {{count}} try left.',
       triesLeft_other: 'You have {{count}} tries left.',

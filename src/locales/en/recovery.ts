@@ -8,7 +8,7 @@ export const recovery = {
     newDescription: "We'll sign you in here and sign out every other device.",
     restrictionTitle: 'A 24-hour safety pause',
     restrictionMessage:
-      "For a day you can't add a payee, view card details, change your contact details or close your account. Everything else works as usual.",
+      "For a day you can't add a recipient, view card details, change your contact details or close your account. Everything else works as usual.",
     submit: 'Save and sign in',
   },
   lostPhone: {

@@ -93,9 +93,9 @@ export const settings = {
       'Our support team never asks for your password, your code or your PIN.',
     topics: {
       unknownPayment: {
-        question: 'I do not recognise a payment',
+        question: "I don't recognise a payment",
         answer:
-          'Freeze your card in Cards straight away. A shop can appear under its company name, so check the date and amount. If it was not you, write to us.',
+          "Freeze your card in Cards straight away. A shop can appear under its company name, so check the date and amount. If it wasn't you, write to us.",
       },
       pending: {
         question: 'Why is a payment pending?',
@@ -105,7 +105,7 @@ export const settings = {
       wrongTransfer: {
         question: 'I sent money to the wrong person',
         answer:
-          'A completed transfer cannot be cancelled in the app. Ask the person to send it back, and write to us with its date and amount.',
+          "A completed transfer can't be cancelled in the app. Ask the person to send it back, and write to us with its date and amount.",
       },
       lostCard: {
         question: 'I lost my card or my phone',

@@ -21,7 +21,7 @@ export const topUp = {
     expiryPlaceholder: 'MM/YY',
     cvv: 'Security code',
     cvvPlaceholder: 'CVV',
-    privacy: 'Florin does not keep your card details.',
+    privacy: "Florin doesn't keep your card details.",
     submit: 'Pay {{amount}}',
     errors: {
       number: 'Enter the long number on your card.',
@@ -42,7 +42,7 @@ export const topUp = {
     unknown: {
       title: 'Checking your top-up',
       description:
-        'We do not have an answer yet. Do not pay again: we keep checking.',
+        "We haven't had an answer yet. Don't pay again: we'll show you what happened as soon as we know.",
     },
     notReceived: {
       title: 'Your top-up has not reached us',
@@ -55,7 +55,7 @@ export const topUp = {
     },
     not_charged: {
       title: 'Top-up not completed',
-      description: 'We could not charge your card. Nothing was taken.',
+      description: "We couldn't charge your card. Nothing was taken.",
     },
     tryAgain: 'Try again',
     tryAnotherCard: 'Try another card',
@@ -74,6 +74,6 @@ export const topUp = {
     accountNumber: 'Account number',
     share: 'Share details',
     shareLine: '{{label}}: {{value}}',
-    shareFailed: 'Sharing did not work. Copy the details instead.',
+    shareFailed: "Sharing didn't work. Copy the details instead.",
   },
 };

@@ -5,7 +5,7 @@ export const accountClosure: typeof english = {
   contactSupport: 'Contacter l’assistance',
   notices: {
     owed: 'Vous devez {{amount}} pour un paiement par carte. Remboursez cette somme pour clôturer le compte.',
-    owedAction: 'Recharger',
+    owedAction: 'Ajouter de l’argent',
     subscription:
       'La clôture n’arrête pas votre abonnement Premium dans la boutique.',
     subscriptionAction: 'Gérer l’abonnement',

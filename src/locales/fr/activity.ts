@@ -13,7 +13,7 @@ export const activity: typeof english = {
   empty: {
     title: 'Aucune opération',
     message: 'Vos paiements et virements apparaîtront ici.',
-    action: 'Recharger',
+    action: 'Ajouter de l’argent',
   },
   noMatch: {
     title: 'Aucun résultat',

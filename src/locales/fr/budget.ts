@@ -21,7 +21,7 @@ export const budget: typeof english = {
   chartLabel:
     'Graphique des dépenses jour après jour, jusqu’à {{amount}}. {{comparison}}.',
   setBudget: 'Définir un budget',
-  setBudgetHint: 'Sachez combien dépenser par jour',
+  setBudgetHint: 'Voyez ce qu’il reste par jour',
   editBudget: 'Modifier le budget',
   monthlyBudget: 'Budget mensuel de {{amount}}',
   left: 'Reste {{amount}}',

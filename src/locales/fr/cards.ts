@@ -118,7 +118,7 @@ export const cards: typeof english = {
     },
     noAnnualFee: {
       title: 'Sans cotisation annuelle',
-      subtitle: 'Quelle que soit votre offre',
+      subtitle: 'Quelle que soit votre formule',
     },
   },
   order: {
@@ -241,7 +241,7 @@ export const cards: typeof english = {
     merchant_cancelled: 'Le commerçant a annulé ce paiement.',
   },
   remedies: {
-    topUp: 'Recharger',
+    topUp: 'Ajouter de l’argent',
     changeLimit: 'Modifier le plafond',
     unfreeze: 'Dégeler la carte',
     freeze: 'Geler la carte',

@@ -36,7 +36,7 @@ export const common: typeof english = {
   codeProgress: 'Chiffres saisis\u00a0: {{filledCount}} sur {{length}}',
   pagePosition: 'Page {{position}} sur {{total}}',
   cardEnding: 'Carte se terminant par {{last4}}',
-  topUp: 'Recharge',
+  topUp: 'Ajout d’argent',
   categories: {
     groceries: 'Courses',
     eating_out: 'Restaurants',
@@ -64,7 +64,7 @@ export const common: typeof english = {
     not_charged: 'carte non débitée',
     insufficient_funds: 'solde insuffisant',
     account_frozen: 'compte gelé',
-    account_closed: 'compte fermé',
+    account_closed: 'compte clôturé',
     card_frozen: 'carte gelée',
     card_inactive: 'carte non activée',
     card_lost: 'carte déclarée perdue',

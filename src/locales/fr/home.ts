@@ -6,7 +6,7 @@ export const home: typeof english = {
   balance: 'Solde',
   usage:
     'Gratuits\u00a0: envois {{freeTransfersUsed}}/{{freeTransfersLimit}} · retraits {{freeAtmWithdrawalsUsed}}/{{freeAtmWithdrawalsLimit}}',
-  usageHint: 'Ouvre votre offre',
+  usageHint: 'Ouvre votre formule',
   topUp: 'Ajouter',
   send: 'Envoyer',
   cards: 'Cartes',
@@ -18,7 +18,7 @@ export const home: typeof english = {
     summary: '{{total}} dépensés en {{month}}. {{categories}}',
     remainder: 'Le reste',
     empty: 'Aucune dépense',
-    emptyDetail: 'Fixez un budget pour ce mois',
+    emptyDetail: 'Voir le budget du mois',
   },
   recent: 'Récent',
   firstUse: {
@@ -35,11 +35,11 @@ export const home: typeof english = {
       action: 'Obtenir de l’aide',
     },
     closing: {
-      title: 'Fermeture du compte en cours',
+      title: 'Clôture en cours',
       message: 'Nous vous versons le solde dès que plus rien n’est en attente.',
     },
     closed: {
-      title: 'Votre compte est fermé',
+      title: 'Votre compte est clôturé',
       message: 'Votre activité et vos relevés restent consultables.',
     },
     owed: {

@@ -160,16 +160,22 @@ export const onboarding: typeof english = {
     rejected: {
       title: 'Identité non confirmée',
       reasons: {
-        document_unreadable:
-          'Votre pièce est illisible. Photographiez-la à plat, bien éclairée et sans reflet.',
-        document_expired:
-          'Votre pièce a expiré. Utilisez-en une en cours de validité.',
-        document_not_accepted:
-          'Ce document n’est pas accepté. Utilisez un passeport, une carte d’identité ou un titre de séjour de votre pays de résidence.',
-        selfie_mismatch:
-          'Votre selfie ne correspond pas à votre pièce. Regardez l’objectif, sans chapeau ni lunettes de soleil.',
+        document_unreadable: 'Votre pièce est illisible.',
+        document_expired: 'Votre pièce a expiré.',
+        document_not_accepted: 'Ce document n’est pas accepté.',
+        selfie_mismatch: 'Votre selfie ne correspond pas à votre pièce.',
         details_mismatch:
-          'Votre nom ou votre date de naissance diffère de votre pièce. Saisissez-les à l’identique.',
+          'Votre nom ou votre date de naissance diffère de votre pièce.',
+      },
+      advice: {
+        document_unreadable:
+          'Photographiez-la à plat, bien éclairée et sans reflet.',
+        document_expired: 'Utilisez-en une en cours de validité.',
+        document_not_accepted:
+          'Utilisez un passeport, une carte d’identité ou un titre de séjour de votre pays de résidence.',
+        selfie_mismatch:
+          'Regardez l’objectif, sans chapeau ni lunettes de soleil.',
+        details_mismatch: 'Saisissez-les à l’identique.',
       },
       triesLeft_one: 'Il vous reste {{count}} essai.',
       triesLeft_other: 'Il vous reste {{count}} essais.',

@@ -10,8 +10,8 @@ export const plan: typeof english = {
     periods: { month: 'Mensuel', year: 'Annuel' },
     periodWithPrice: '{{period}} · {{price}}',
     terms: {
-      month: 'Renouvelé chaque mois, résiliable.',
-      year: 'Renouvelé chaque année, résiliable.',
+      month: 'Renouvelé chaque mois, sauf résiliation.',
+      year: 'Renouvelé chaque année, sauf résiliation.',
     },
     subscribe: { month: 'S’abonner au mois', year: 'S’abonner à l’année' },
     keepsReferralTime:

@@ -9,7 +9,7 @@ export const recovery: typeof english = {
     newDescription: 'Tous vos autres appareils seront déconnectés.',
     restrictionTitle: '24 heures de pause de sécurité',
     restrictionMessage:
-      'Pendant un jour, vous ne pourrez pas ajouter de bénéficiaire, afficher une carte, modifier vos coordonnées ni fermer le compte.',
+      'Pendant un jour, vous ne pourrez pas ajouter de bénéficiaire, afficher une carte, modifier vos coordonnées ni clôturer le compte.',
     submit: 'Valider et me connecter',
   },
   lostPhone: {

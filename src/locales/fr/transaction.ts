@@ -15,7 +15,7 @@ export const transaction: typeof english = {
   kinds: {
     card: 'Paiement par carte',
     atm: 'Retrait d’espèces',
-    topup: 'Recharge par carte',
+    topup: 'Ajout par carte',
     p2p_in: 'D’un membre',
     p2p_out: 'À un membre',
     bank_in: 'Virement bancaire',

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../../api/types';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
 import { formatAddress } from '../../../utils/address';
@@ -24,6 +25,7 @@ interface DeliveryProgressProps {
 export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { user } = useCurrentUser();
   const currentIndex = STEPS.findIndex((step) => step === card.status);
   const stepDates = {
     ordered: card.issuedAt,
@@ -77,7 +79,7 @@ export function DeliveryProgress({ card, delivery }: DeliveryProgressProps) {
           color="textMuted"
           style={styles.addressText}
         >
-          {formatAddress(delivery.address)}
+          {formatAddress(delivery.address, user?.residenceCountry)}
         </AppText>
       </View>
     </Panel>

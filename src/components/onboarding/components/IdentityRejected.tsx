@@ -49,6 +49,12 @@ export function IdentityRejected({ user }: { user: Schema<'Me'> }) {
   const { kycAttemptsLeft, kycRejectionReason } = user;
   const canRetry = kycAttemptsLeft > 0;
 
+  function describeRejection(reason: Schema<'KycRejectionReason'>) {
+    const cause = t(`onboarding.identity.rejected.reasons.${reason}`);
+    const advice = t(`onboarding.identity.rejected.advice.${reason}`);
+    return canRetry ? `${cause} ${advice}` : cause;
+  }
+
   return (
     <Screen
       leading="none"
@@ -68,8 +74,7 @@ export function IdentityRejected({ user }: { user: Schema<'Me'> }) {
         status="failure"
         title={t('onboarding.identity.rejected.title')}
         description={
-          kycRejectionReason &&
-          t(`onboarding.identity.rejected.reasons.${kycRejectionReason}`)
+          kycRejectionReason && describeRejection(kycRejectionReason)
         }
       >
         <Banner

@@ -51,7 +51,9 @@ export function ContactSection({ user }: { user: Schema<'Me'> }) {
           icon={House}
           color="violet"
           title={t('profile.details.address')}
-          subtitle={user.address && formatAddress(user.address)}
+          subtitle={
+            user.address && formatAddress(user.address, user.residenceCountry)
+          }
           onPress={isEditable ? () => navigate('ChangeAddress') : undefined}
         />
       </Panel>

@@ -2,13 +2,13 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import type { Schema } from '../../../api/types';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useServices } from '../../../services';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, COMPACT_WINDOW_HEIGHT, radii, spacing } from '../../../theme';
 import {
   AppText,
   Button,
@@ -58,6 +58,8 @@ export function AccountDetailsPage({
   const { t } = useTranslation();
   const { share } = useServices();
   const showToast = useToast();
+  // A short screen has no room for the details below an illustration.
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const details = listAccountDetails(account).map((detail) => ({
     ...detail,
     label: t(`topUp.bank.${detail.name}`),
@@ -71,6 +73,24 @@ export function AccountDetailsPage({
       .shareText(lines.join('\n'))
       .catch(() => showToast(t('topUp.bank.shareFailed'), 'danger'));
   }
+
+  const qrCode =
+    account.currency === 'EUR' && account.iban ? (
+      <PaymentQrCode
+        payload={buildSepaQrPayload(
+          account.holderName,
+          account.iban,
+          account.bic
+        )}
+      />
+    ) : undefined;
+  const detailsPanel = (
+    <Panel>
+      {details.map(({ name, label, value, copyValue }) => (
+        <CopyRow key={name} label={label} value={value} copyValue={copyValue} />
+      ))}
+    </Panel>
+  );
 
   return (
     <Screen
@@ -86,32 +106,24 @@ export function AccountDetailsPage({
       }
     >
       {methodControl}
-      {account.currency === 'EUR' && account.iban ? (
-        <PaymentQrCode
-          payload={buildSepaQrPayload(
-            account.holderName,
-            account.iban,
-            account.bic
-          )}
-        />
+      {isCompact ? (
+        <>
+          {detailsPanel}
+          {qrCode}
+        </>
       ) : (
-        <Hero
-          icon={Landmark}
-          color="teal"
-          title={t('topUp.bank.ukTitle')}
-          description={t('topUp.bank.ukHint')}
-        />
+        <>
+          {qrCode ?? (
+            <Hero
+              icon={Landmark}
+              color="teal"
+              title={t('topUp.bank.ukTitle')}
+              description={t('topUp.bank.ukHint')}
+            />
+          )}
+          {detailsPanel}
+        </>
       )}
-      <Panel>
-        {details.map(({ name, label, value, copyValue }) => (
-          <CopyRow
-            key={name}
-            label={label}
-            value={value}
-            copyValue={copyValue}
-          />
-        ))}
-      </Panel>
     </Screen>
   );
 }

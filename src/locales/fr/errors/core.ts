@@ -16,7 +16,7 @@ export const coreErrors: typeof english = {
   insufficient_funds: 'Solde insuffisant',
   account_frozen:
     'Votre compte est gelé. Il peut recevoir de l’argent, mais pas en envoyer.',
-  account_closed: 'Ce compte est fermé ou en cours de fermeture.',
+  account_closed: 'Ce compte est clôturé ou en cours de clôture.',
   amount_below_minimum: 'Ce montant est inférieur au minimum.',
   amount_above_maximum: 'Ce montant est supérieur au maximum.',
   monthly_limit_exceeded: 'Vous dépasseriez votre plafond mensuel.',

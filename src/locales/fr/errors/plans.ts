@@ -13,7 +13,7 @@ export const plansErrors = {
   pending_items:
     'Un paiement est encore en cours. Réessayez une fois qu’il sera terminé.',
   amount_owed:
-    'Vous devez encore de l’argent sur ce compte. Rechargez-le d’abord.',
+    'Il reste une somme due sur ce compte. Ajoutez d’abord de l’argent.',
   payout_beneficiary_required:
     'Choisissez un compte bancaire pour votre solde.',
 };

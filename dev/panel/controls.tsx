@@ -32,7 +32,7 @@ export function CurrentUser({ children }: CurrentUserProps) {
 
 interface ActionButtonProps {
   label: string;
-  /** A string result is displayed below the button, and so is a failure. */
+  /** The string result, "Done" or the failure is displayed below the button. */
   onPress(): Promise<string | void>;
 }
 
@@ -44,7 +44,7 @@ export function ActionButton({ label, onPress }: ActionButtonProps) {
     setIsBusy(true);
     try {
       const text = await onPress();
-      setResult(typeof text === 'string' ? { text } : undefined);
+      setResult({ text: typeof text === 'string' ? text : 'Done' });
     } catch (error) {
       setResult({ text: String(error), role: 'alert' });
     }

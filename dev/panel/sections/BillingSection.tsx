@@ -34,6 +34,10 @@ export function BillingSection() {
   return (
     <Section title="App store">
       <p>Purchase: {describePurchase(state.storeReceipt)}</p>
+      <p>
+        To cancel a seeded subscription, first use the member&apos;s store
+        account.
+      </p>
       <Select
         label="Outcome of a store action"
         options={['succeeded', 'cancelled', 'failed', 'unavailable']}

@@ -31,9 +31,21 @@ export function ClockSection() {
   );
 
   async function setClock(timeMs: number) {
+    if (Number.isNaN(timeMs)) {
+      throw new Error('"Date and time" is empty');
+    }
+    const { appStatus } = state;
     const clockOffsetMs = timeMs - Date.now();
-    await devApi.put('/dev/clock', { now: new Date(timeMs).toISOString() });
-    updateDevice({ clockOffsetMs });
+    // An app spends a day in the background, and refetches its data on return.
+    if (clockOffsetMs - state.clockOffsetMs > DAY_MS - MINUTE_MS) {
+      updateDevice({ appStatus: 'background' });
+    }
+    try {
+      await devApi.put('/dev/clock', { now: new Date(timeMs).toISOString() });
+      updateDevice({ clockOffsetMs });
+    } finally {
+      updateDevice({ appStatus });
+    }
   }
 
   return (

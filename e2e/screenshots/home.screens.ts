@@ -130,6 +130,7 @@ test('Home after a failed refresh', async ({
 const NOTICES = {
   frozen: buildAccount({ status: 'frozen' }),
   closing: buildAccount({ status: 'closing' }),
+  closed: buildAccount({ status: 'closed', balanceMinor: 0 }),
   owed: buildAccount({ balanceMinor: 0, owedMinor: 1250 }),
 };
 

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { buildSignedInDevice } from '../../dev/seedDevice';
 import { Onboarding } from '../support/onboarding';
 import { expect, test } from './fixtures';
@@ -44,8 +45,14 @@ test('forgotten code', async ({ app, capture, devServer, page, t }) => {
   await app.enterCode();
   await capture('biometric-offer');
 
-  await page.route('**/confirmation-keys', (route) => route.abort());
+  const request = new Promise<Route>((resolve) =>
+    page.route('**/confirmation-keys', resolve)
+  );
   await app.pressButton(t('lock.biometricOffer.decline'));
+  const route = await request;
+  await capture('new-code-saving');
+
+  await route.abort();
   await expect(app.getText(t('lock.newCode.failed'))).toBeVisible();
   await capture('new-code-failed');
 });

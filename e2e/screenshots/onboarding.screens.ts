@@ -92,6 +92,23 @@ test('identity check', async ({ app, capture, onboarding, t }) => {
   await capture('identity-approved');
 });
 
+test('leaving the identity check', async ({ app, capture, onboarding, t }) => {
+  await onboarding.openAsProspect();
+  await app.pressButton(t('onboarding.identity.intro.start'));
+  await onboarding.fillName();
+  await app.pressButton(t('common.back'));
+  await expect(app.getText(t('onboarding.identity.leave.title'))).toBeVisible();
+  await capture('identity-leave');
+});
+
+test('identity upload', async ({ capture, onboarding, page }) => {
+  await onboarding.openAsProspect();
+  await page.route('**/kyc', () => {});
+  await onboarding.submitDetails();
+  await onboarding.submitPhotos();
+  await capture('identity-uploading');
+});
+
 test('identity check refused', async ({ app, capture, onboarding, t }) => {
   const prospect = await onboarding.openAsProspect({
     isCameraAllowed: false,

@@ -31,6 +31,13 @@ test('fees and limits', async ({ app, t, capture }) => {
   await capture('fees');
 });
 
+test('fees and limits while loading', async ({ app, page, t, capture }) => {
+  await page.route('**/limits', () => {});
+  await app.pressButton(t('settings.rows.feesAndLimits'));
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await capture('limits-loading');
+});
+
 test('fees and limits offline', async ({ app, t, capture }) => {
   await app.updateDevice({ isOnline: false });
   await app.pressButton(t('settings.rows.feesAndLimits'));

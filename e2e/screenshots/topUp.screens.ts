@@ -1,4 +1,6 @@
+import type { Route } from '@playwright/test';
 import { TEST_DEBIT_CARDS } from '../../dev/testServer/routes/account';
+import type { Schema } from '../../src/api/types';
 import {
   enterTopUpAmount,
   fillDebitCard,
@@ -57,6 +59,25 @@ test('without an answer', async ({ app, page, t, capture }) => {
   await page.unrouteAll();
   await expect(app.getText(t('topUp.result.notReceived.title'))).toBeVisible();
   await capture('not-received');
+});
+
+test('a card that could not be charged', async ({ app, page, t, capture }) => {
+  await app.openAsMember(CAMILLE);
+  await enterTopUpAmount(app, t, '50');
+  await app.pressButton(t('common.continue'));
+  const request = new Promise<Route>((resolve) =>
+    page.route('**/top-ups', resolve)
+  );
+  await payWithDebitCard(app, t, TEST_DEBIT_CARDS.declined);
+  const route = await request;
+  await capture('card-busy');
+
+  const topUp: Schema<'TopUp'> = await (await route.fetch()).json();
+  const json = { ...topUp, failureReason: 'not_charged' };
+  await page.route('**/top-ups/*', (poll) => poll.fulfill({ json }));
+  await route.fulfill({ json });
+  await expect(app.getText(t('topUp.result.not_charged.title'))).toBeVisible();
+  await capture('not-charged');
 });
 
 for (const residenceCountry of ['FR', 'GB']) {

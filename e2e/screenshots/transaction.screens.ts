@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from './fixtures';
 
 test('a card payment and its category', async ({
@@ -28,6 +29,30 @@ test('a card payment and its category', async ({
   await app.pressButton(t('common.save'));
   await expect(app.getText(t('transaction.categorySheet.saved'))).toBeVisible();
   await capture('category-saved');
+});
+
+test('a transaction opened from a notification', async ({
+  app,
+  page,
+  t,
+  capture,
+}) => {
+  await app.openAsMember();
+  const request = new Promise<Route>((resolve) =>
+    page.route('**/transactions/*', resolve)
+  );
+  await app.updateDevice({
+    pressedNotification: {
+      topic: 'card_payment',
+      targetId: crypto.randomUUID(),
+    },
+  });
+  const route = await request;
+  await capture('loading');
+
+  await route.abort();
+  await expect(app.getButton(t('common.retry'))).toBeVisible();
+  await capture('error');
 });
 
 test('an incoming bank transfer', async ({ app, devServer, t, capture }) => {

@@ -1,5 +1,6 @@
 import { mergeTests, type Route } from '@playwright/test';
 
+import { buildSignedInDevice } from '../../dev/seedDevice';
 import {
   ANNA_WEBER_IBAN,
   createBeneficiary,
@@ -80,6 +81,15 @@ test('hub and member transfer', async ({
   await send.confirm();
   await expect(app.getButton(t('common.done'))).toBeVisible();
   await capture('result-completed');
+});
+
+test('review with biometrics', async ({ app, capture, devServer, send, t }) => {
+  const sender = await devServer.createMember({ balanceMinor: 128450 });
+  await app.install(buildSignedInDevice(sender, { biometricsOn: true }));
+  await app.unlock();
+  await send.reviewMemberTransfer(await createRecipient(devServer), '45');
+  await expect(app.getButton(t('transfers.review.useCode'))).toBeVisible();
+  await capture('review-biometrics');
 });
 
 test('member fee', async ({ app, capture, devServer, send, t }) => {

@@ -65,9 +65,12 @@ func (o *Outbox) claimBatch(ctx context.Context) ([]outboxMessage, error) {
 	now := o.Clock.Now()
 	var batch []outboxMessage
 	err := o.DB.WithContext(ctx).Raw(`
-		UPDATE outbox_messages SET attempt_count = attempt_count + 1, next_attempt_at = ?
-		WHERE id IN (SELECT id FROM outbox_messages WHERE next_attempt_at <= ? ORDER BY id LIMIT ? FOR UPDATE SKIP LOCKED)
-		RETURNING *`, now.Add(outboxRetryInterval), now, outboxBatchSize).Find(&batch).Error
+		WITH claimed AS (
+			UPDATE outbox_messages SET attempt_count = attempt_count + 1, next_attempt_at = ?
+			WHERE id IN (SELECT id FROM outbox_messages WHERE next_attempt_at <= ? ORDER BY id LIMIT ? FOR UPDATE SKIP LOCKED)
+			RETURNING *
+		)
+		SELECT * FROM claimed ORDER BY id`, now.Add(outboxRetryInterval), now, outboxBatchSize).Find(&batch).Error
 	if err != nil {
 		return nil, fmt.Errorf("claim outbox messages: %w", err)
 	}
